@@ -6,3 +6,4 @@ export * from './limits';
 export * from './ranges';
 export * from './ranking';
 export * from './text';
+export * from './statements';
