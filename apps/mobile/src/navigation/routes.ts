@@ -12,7 +12,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Capture: { kind: AnalysisKind };
+  /** `uris` are pictures that were chosen before the screen opened. */
+  Capture: { kind: AnalysisKind; uris?: string[] };
   /** Shows the progress of a pending analysis, or why it failed. */
   Analyzing: { analysisId: string };
   MenuResult: { analysisId: string };
@@ -23,9 +24,11 @@ export type StackRoutes = {
   HowEstimatesWork: undefined;
   RecipeDetail: { recipeId: string };
   LogEntryEdit: { date: string; entryId: string };
-  QuickAdd: undefined;
-  /** `resume` is the capture or the retry that a purchase goes on to. */
-  Paywall: { resume?: { kind: AnalysisKind } | { analysisId: string } } | undefined;
+  QuickAdd: { date?: string } | undefined;
+  DayLog: { date: string };
+  Goals: undefined;
+  /** Names the capture or the retry that a purchase goes on to. */
+  Paywall: { kind?: AnalysisKind; analysisId?: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
