@@ -1,0 +1,44 @@
+import type { RgbImage } from '../images/decodeImage';
+import type { OcrFiles } from '../models/ocrModels';
+import { loadOnce, openModel } from '../workers/session';
+import { findLines } from './findLines';
+import type { Box } from './geometry';
+import { measureQuality } from './quality';
+import { readLine } from './readLine';
+import { openRecogniser } from './recogniser';
+import { joinTiles, mapTile, type Tile, type TileMap, type View } from './textMap';
+import type { TextLine } from './types';
+
+/** `image.data` is shared memory, so posting a page copies no pixels. */
+export interface Page {
+  files: OcrFiles;
+  image: RgbImage;
+}
+
+const detectorFor = loadOnce((files: OcrFiles) => openModel(files.detector));
+const recogniserFor = loadOnce(openRecogniser);
+
+/** The steps of reading a page that run in worker threads. */
+export const ocrTasks = {
+  async loadOcr(files: OcrFiles): Promise<void> {
+    await detectorFor(files);
+    await recogniserFor(files);
+  },
+
+  measureQuality,
+
+  async mapTile({ files, image, view, tile }: Page & { view: View; tile: Tile }): Promise<TileMap> {
+    return mapTile(await detectorFor(files), image, view, tile);
+  },
+
+  findLines({ view, tiles }: { view: View; tiles: TileMap[] }): Box[] {
+    return findLines(joinTiles(view, tiles), view);
+  },
+
+  async readLines({ files, image, boxes }: Page & { boxes: Box[] }): Promise<TextLine[]> {
+    const recogniser = await recogniserFor(files);
+    const lines: TextLine[] = [];
+    for (const box of boxes) lines.push(await readLine(recogniser, image, box));
+    return lines;
+  },
+};

@@ -1,0 +1,2 @@
+export { startWorkerPool, type RunOptions, type WorkerPool } from './pool';
+export { WorkerLostError } from './thread';
