@@ -2,6 +2,7 @@ export * from './api';
 export * from './dish';
 export * from './entitlement';
 export * from './fitScore';
+export * from './goals';
 export * from './limits';
 export * from './ranges';
 export * from './ranking';

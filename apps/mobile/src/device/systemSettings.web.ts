@@ -1,0 +1,4 @@
+/** A page cannot open the browser's permission settings. */
+export const canOpenSystemSettings: boolean = false;
+
+export function openSystemSettings(): void {}

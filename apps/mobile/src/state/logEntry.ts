@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+const amount = z.number().nonnegative();
+
+export const logEntrySchema = z.object({
+  id: z.string(),
+  /** The local date when it was logged. It is text, so a change of time zone does not move it. */
+  date: z.iso.date(),
+  createdAt: z.iso.datetime(),
+  source: z.enum(['menu', 'photo', 'recipe', 'makeItFit', 'manual']),
+  sourceId: z.string().optional(),
+  name: z.string(),
+  /** A multiple of `base`; for a recipe, servings. */
+  portion: z.number().positive(),
+  /** The amounts at 1×. Every portion derives from them, so edits never pile up rounding. */
+  base: z.object({ kcalMin: amount, kcalMax: amount, proteinG: amount, carbG: amount, fatG: amount }),
+});
+export type LogEntry = z.infer<typeof logEntrySchema>;
+
+export interface Totals {
+  kcal: number;
+  proteinG: number;
+  carbG: number;
+  fatG: number;
+}
+
+const toTenths = (grams: number): number => Math.round(grams * 10) / 10;
+
+export function entryAmounts({
+  base,
+  portion,
+}: Pick<LogEntry, 'base' | 'portion'>): Totals & { kcalMin: number; kcalMax: number } {
+  return {
+    kcal: Math.round(((base.kcalMin + base.kcalMax) / 2) * portion),
+    kcalMin: Math.round(base.kcalMin * portion),
+    kcalMax: Math.round(base.kcalMax * portion),
+    proteinG: toTenths(base.proteinG * portion),
+    carbG: toTenths(base.carbG * portion),
+    fatG: toTenths(base.fatG * portion),
+  };
+}
+
+export function sumEntries(entries: readonly LogEntry[]): Totals {
+  const amounts = entries.map(entryAmounts);
+  const sum = (field: keyof Totals): number => toTenths(amounts.reduce((total, each) => total + each[field], 0));
+  return { kcal: sum('kcal'), proteinG: sum('proteinG'), carbG: sum('carbG'), fatG: sum('fatG') };
+}
+
+export function isAiEstimate({ source }: Pick<LogEntry, 'source'>): boolean {
+  return source !== 'recipe' && source !== 'manual';
+}
