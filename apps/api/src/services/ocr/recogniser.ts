@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import onnxProto from 'onnx-proto';
-import type { OcrFiles } from '../models/ocrModels';
+import type { OcrFiles } from '../models/ocrFolder';
 import { openModel } from '../workers/session';
 import { rankClasses, type Steps } from './ctc';
 import type { Planes } from './sample';

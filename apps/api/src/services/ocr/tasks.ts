@@ -1,5 +1,5 @@
 import type { RgbImage } from '../images/decodeImage';
-import type { OcrFiles } from '../models/ocrModels';
+import type { OcrFiles } from '../models/ocrFolder';
 import { loadOnce, openModel } from '../workers/session';
 import { findLines } from './findLines';
 import type { Box } from './geometry';
