@@ -1,0 +1,92 @@
+import type { AnalysisKind } from '@menu-calories/core';
+import type { Findings } from './findings';
+import { ImageError } from './images/decodeImage';
+import type { MealReader } from './meal';
+import type { TextReader } from './ocr';
+import { Refusal } from './refusal';
+import { startWorkerPool, type WorkerPool } from './workers';
+
+export interface AnalyzerOptions {
+  threads: number;
+  modelDir?: string;
+  onProgress?: (message: string) => void;
+}
+
+export interface Analysis {
+  findings: Findings;
+  /** Milliseconds by stage. */
+  timings: Record<string, number>;
+}
+
+export interface LoadedModels {
+  menu?: TextReader['model'];
+  photo?: MealReader['model'];
+}
+
+/** Pictures in, findings out: the pipeline that the command line and the server share. */
+export class Analyzer {
+  readonly models: LoadedModels = {};
+  readonly #pool: WorkerPool;
+  readonly #options: Omit<AnalyzerOptions, 'threads'>;
+  #textReader?: Promise<TextReader>;
+  #mealReader?: MealReader;
+
+  constructor({ threads, ...options }: AnalyzerOptions) {
+    this.#pool = startWorkerPool({ threads });
+    this.#options = options;
+  }
+
+  /** Fetches and loads what one kind of picture needs. The two kinds are apart, down to their modules. */
+  async load(kind: AnalysisKind): Promise<void> {
+    if (kind === 'menu') {
+      await Promise.all([this.#startTextReader(), import('./menu/readMenu')]);
+    } else {
+      this.#mealReader = await (await import('./meal')).startMealReader(this.#pool, this.#options);
+      this.models.photo = this.#mealReader.model;
+    }
+  }
+
+  /** Rejects with a `Refusal` when the pictures give no result. */
+  async analyze(kind: AnalysisKind, images: Buffer[], signal?: AbortSignal): Promise<Analysis> {
+    try {
+      return await (kind === 'menu' ? this.#readMenu(images, signal) : this.#readMeal(images[0], signal));
+    } catch (error) {
+      throw error instanceof ImageError ? new Refusal(error.code, { message: error.message }) : error;
+    }
+  }
+
+  close(): Promise<void> {
+    return this.#pool.close();
+  }
+
+  #startTextReader(): Promise<TextReader> {
+    return (this.#textReader ??= import('./ocr').then(async ({ startTextReader }) => {
+      const reader = await startTextReader(this.#pool, this.#options);
+      this.models.menu = reader.model;
+      return reader;
+    }));
+  }
+
+  async #readMenu(images: Buffer[], signal?: AbortSignal): Promise<Analysis> {
+    const { readMenu } = await import('./menu/readMenu');
+    const reading = await readMenu(await this.#startTextReader(), images, signal);
+    if (reading.status === 'failed') throw new Refusal('no_menu_found', { cause: reading.cause });
+    return { findings: { dishes: reading.dishes }, timings: reading.timings };
+  }
+
+  async #readMeal(image: Buffer, signal?: AbortSignal): Promise<Analysis> {
+    if (!this.#mealReader) throw new Refusal('meal_model_unavailable');
+    const started = performance.now();
+    const reading = await this.#mealReader.read(image, [], signal);
+    if (reading.status === 'done')
+      return { findings: { meal: reading.meal }, timings: { meal: performance.now() - started } };
+
+    // Only a picture without food is read for text, and a failure there costs no more than the hint.
+    const isMenu = await this.#readMenu([image], signal).then(
+      () => true,
+      () => false,
+    );
+    signal?.throwIfAborted();
+    throw new Refusal('no_food_found', { cause: isMenu ? 'is_menu' : reading.cause });
+  }
+}
