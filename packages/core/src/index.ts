@@ -4,6 +4,7 @@ export * from './entitlement';
 export * from './fitScore';
 export * from './goals';
 export * from './limits';
+export * from './quotaPeriod';
 export * from './ranges';
 export * from './ranking';
 export * from './text';
