@@ -1,0 +1,31 @@
+import type { IngredientTable } from '../../schema';
+
+// prettier-ignore
+export const NUTS_AND_SEEDS: IngredientTable = {
+  nuts: { name: 'nuts', role: 'topping', grams: 20, fdcId: 170585, per100g: [607, 19.5, 22.4, 53.5], contains: ['nuts'], aliases: 'nut, nutty, mixed nuts, tree nuts, brazil nut, candlenut, kemiri, frutos secos, fruits à coque, fruits secs, frutta secca, frutta a guscio, nuss, nüsse, nüssen, schalenfrüchte, oleaginosas, castanha do pará, noten, nootjes, 坚果, 堅果, 果仁, ナッツ' },
+  almond: { name: 'almond', role: 'topping', grams: 18, fdcId: 170567, per100g: [579, 21.2, 21.6, 49.9], contains: ['nuts'], aliases: 'marcona, almondine, amandine, almendra, almendrado, amande, mandorla, mandorle, mandel, mandeln, amêndoa, amandel, amandelen, badam, badami, 杏仁, アーモンド' },
+  walnut: { name: 'walnut', role: 'topping', grams: 20, fdcId: 170187, per100g: [654, 15.2, 13.7, 65.2], contains: ['nuts'], aliases: 'nuez, nueces, nogada, noix, noce, noci, walnuss, walnüsse, walnüssen, baumnuss, noz, nozes, walnoot, walnoten, akhrot, ceviz, 核桃, 合桃, 胡桃, くるみ, クルミ' },
+  pecan: { name: 'pecan', role: 'topping', grams: 20, fdcId: 170182, per100g: [691, 9.17, 13.9, 72], contains: ['nuts'], aliases: 'pacana, noix de pécan, pekannuss, pekannüsse, 碧根果, ピーカン' },
+  cashew: { name: 'cashew', role: 'topping', grams: 25, fdcId: 170571, per100g: [574, 15.3, 32.7, 46.4], contains: ['nuts'], aliases: 'cashew nut, anacardo, marañón, nuez de la india, cajou, noix de cajou, anacardi, cashewkerne, cashewnüsse, caju, castanha de caju, cashewnoten, kaju, himmapan, 腰果, カシューナッツ' },
+  pistachio: { name: 'pistachio', role: 'topping', grams: 15, fdcId: 170185, per100g: [572, 21, 28.3, 45.8], contains: ['nuts'], aliases: 'pistacho, pistache, pistacchio, pistacchi, pistazie, pistazien, pistácio, pista, fistik, 开心果, 開心果, ピスタチオ' },
+  hazelnut: { name: 'hazelnut', role: 'topping', grams: 15, fdcId: 170581, per100g: [628, 15, 16.7, 60.8], contains: ['nuts'], aliases: 'filbert, cobnut, avellana, noisette, nocciola, nocciole, haselnuss, haselnüsse, avelã, hazelnoot, hazelnoten, findik, 榛子, 榛果, ヘーゼルナッツ' },
+  macadamia: { name: 'macadamia', role: 'topping', grams: 18, fdcId: 170178, per100g: [718, 7.91, 13.8, 75.8], contains: ['nuts'], aliases: 'macadamia nut, mac nut, 夏威夷果, マカダミア' },
+  pineNut: { name: 'pine nut', role: 'topping', grams: 12, fdcId: 170591, per100g: [673, 13.7, 13.1, 68.4], contains: ['nuts'], aliases: 'pine kernel, pignoli, piñón, piñones, pignon, pinoli, pinienkerne, pinienkernen, pinhão, pinhões, pijnboompitten, 松子, 松仁, 松の実' },
+  peanut: { name: 'peanut', role: 'topping', grams: 20, fdcId: 173806, per100g: [587, 24.4, 21.3, 49.7], contains: ['nuts'], aliases: 'groundnut, monkey nut, cacahuete, cacahuate, maní, arachide, arachidi, noccioline, erdnuss, erdnüsse, erdnüssen, amendoim, pinda, kacang, dau phong, 花生, 落花生, ピーナッツ, ピーナツ' },
+  chestnut: { name: 'chestnut', role: 'topping', grams: 35, fdcId: 170190, per100g: [245, 3.17, 53, 2.2], contains: ['nuts'], aliases: 'castaña, châtaigne, marron, castagna, castagne, marroni, maronen, kastanie, castanha, kastanje, 栗, 栗子, 板栗, マロン' },
+  peanutButter: { name: 'peanut butter', role: 'sauce', grams: 32, fdcId: 174266, per100g: [598, 22.2, 22.3, 51.4], contains: ['nuts'], aliases: 'pb, mantequilla de maní, crema de cacahuete, beurre de cacahuète, burro di arachidi, erdnussbutter, manteiga de amendoim, pindakaas, 花生酱, 花生醬, ピーナッツバター' },
+  almondButter: { name: 'almond butter', role: 'sauce', grams: 30, fdcId: 168588, per100g: [614, 21, 18.8, 55.5], contains: ['nuts'], aliases: 'nut butter, cashew butter, pistachio butter, mandelmus' },
+  almondFlour: { name: 'almond flour', role: 'base', grams: 25, fdcId: 170568, per100g: [590, 21.4, 18.7, 52.5], contains: ['nuts'], aliases: 'ground almonds, almond meal' },
+  marzipan: { name: 'marzipan', role: 'sweet', grams: 30, fdcId: 170160, per100g: [458, 9, 47.8, 27.7], contains: ['nuts'], aliases: 'almond paste, frangipane, mazapán, massepain, marzapane, marsepein, amaretti, orgeat' },
+  praline: { name: 'praline', role: 'sweet', grams: 20, of: { hazelnut: 1, sugar: 1 }, contains: ['nuts'], mayContain: { dairy: 'often made with butter or cream' }, aliases: 'nougat, nougatine, turrón, torrone, brittle, krokant, gianduja, gianduia, プラリネ' },
+  hazelnutSpread: { name: 'hazelnut spread', role: 'sweet', grams: 35, fdcId: 168000, per100g: [539, 5.41, 62.4, 29.7], contains: ['nuts', 'dairy'], aliases: 'nutella, nocilla, ferrero, ferrero rocher, kinder bueno, ヌテラ' },
+  nutCandy: { name: 'peanut chocolate', role: 'sweet', grams: 30, of: { milkChocolate: 3, peanut: 1 }, contains: ['nuts', 'dairy'], aliases: "snickers, reese's, butterfinger, peanut butter cup" },
+  coconut: { name: 'coconut', role: 'topping', grams: 15, fdcId: 170170, per100g: [660, 6.88, 23.6, 64.5], aliases: 'coco, noix de coco, cocco, noce di cocco, kokos, kokosnuss, kokosnoot, nariyal, 椰子, 椰丝, ココナッツ' },
+  sesame: { name: 'sesame', role: 'seasoning', grams: 4, fdcId: 170151, per100g: [565, 17, 25.7, 48], aliases: 'sesame seed, sésamo, ajonjolí, sesam, gergelim, goma, 芝麻, 胡麻, ごま, ゴマ' },
+  tahini: { name: 'tahini', role: 'sauce', grams: 20, fdcId: 170189, per100g: [595, 17, 21.2, 53.8], aliases: 'tahina, tehina, sesame paste, 芝麻酱, 芝麻醬, 麻酱' },
+  sunflowerSeeds: { name: 'sunflower seeds', role: 'topping', grams: 12, fdcId: 170563, per100g: [582, 19.3, 24.1, 49.8], aliases: 'seeds, mixed seeds, sunflower butter, semillas, graines, sonnenblumenkerne' },
+  pumpkinSeeds: { name: 'pumpkin seeds', role: 'topping', grams: 12, fdcId: 170557, per100g: [574, 29.8, 14.7, 49], aliases: 'pepita, egusi, kürbiskerne, pompoenpitten' },
+  chiaSeeds: { name: 'chia seeds', role: 'topping', grams: 12, fdcId: 170554, per100g: [486, 16.5, 42.1, 30.7], aliases: 'chia, チアシード' },
+  flaxseed: { name: 'flaxseed', role: 'topping', grams: 10, fdcId: 169414, per100g: [534, 18.3, 28.9, 42.2], aliases: 'flax, linseed, hemp seed, hemp hearts, leinsamen' },
+  poppySeeds: { name: 'poppy seeds', role: 'seasoning', grams: 3, fdcId: 171330, per100g: [525, 18, 28.1, 41.6], aliases: 'poppyseed, pavot, mohn' },
+};
