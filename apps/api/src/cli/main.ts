@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { DEFAULT_TARGETS, EXCLUSION_KEYS, PROFILE_LIMITS } from '@menu-calories/core';
 import { Command, CommanderError } from 'commander';
 import dotenv from 'dotenv';
