@@ -3,6 +3,7 @@ import type { DishEntry } from '../../../schema';
 /** American diner, bar and grill, and steakhouse food. */
 // prettier-ignore
 export const AMERICAN_DISHES: DishEntry[] = [
+  { name: 'Chicken wings', aliases: 'wings, bone-in wings, traditional wings, wing basket, party wings, alitas, ailes de poulet, alette di pollo, kippenvleugels, 鸡翅', course: 'starter', parts: { chickenWing: 250, oil: 16, hotSauce: 30 }, sides: { celery: 40 }, pieces: 8, mayContain: { dairy: 'often tossed in butter or served with ranch' } },
   { name: 'Buffalo wings', aliases: 'hot wings, buffalo chicken wings', course: 'starter', parts: { chickenWing: 250, oil: 14, buffaloSauce: 50 }, sides: { blueCheeseDressing: 45, celery: 40 }, pieces: 8 },
   { name: 'Boneless wings', aliases: 'boneless chicken wings, buffalo bites, chicken bites, popcorn chicken', course: 'starter', parts: { chickenBreast: 180, breading: 95, buffaloSauce: 45 }, sides: { ranch: 40 }, pieces: 10 },
   { name: 'Chicken tenders', aliases: 'tenders, chicken fingers, chicken strips, tender basket, chicken basket, chicken goujons, crispers, tiras de pollo', course: 'main', parts: { chickenBreast: 170, breading: 85, honeyMustard: 40 }, sides: { fries: 140 }, swap: 'chickenBreast', pieces: 4, mayContain: { dairy: 'often dipped in milk or buttermilk' } },
@@ -18,6 +19,7 @@ export const AMERICAN_DISHES: DishEntry[] = [
   { name: 'Onion blossom', aliases: 'blooming onion, onion petals, onion loaf', course: 'starter', parts: { onion: 260, batter: 210, remoulade: 55 }, mayContain: { dairy: 'often dipped in milk or buttermilk' } },
   { name: 'Fried mushrooms', aliases: 'breaded mushrooms', course: 'starter', parts: { mushroom: 150, breading: 85, ranch: 40 } },
   { name: 'Fried zucchini', aliases: 'zucchini sticks, zucchini fries, zucchine fritte, courgette fries', course: 'starter', parts: { zucchini: 170, breading: 80, tomatoSauce: 50 }, mayContain: { dairy: 'often comes with cheese' } },
+  { name: 'Stuffed mushrooms', aliases: 'funghi ripieni, champiñones rellenos', course: 'starter', parts: { mushroom: 150, creamCheese: 40, breadcrumbs: 22, parmesan: 18, butter: 14 }, pieces: 6, mayContain: { pork: 'often made with pork sausage', seafood: 'often stuffed with crab' } },
   { name: 'Buffalo cauliflower', aliases: 'cauliflower wings, cauliflower bites', course: 'starter', parts: { cauliflower: 200, batter: 75, buffaloSauce: 45, ranch: 35 } },
   { name: 'Crispy Brussels sprouts', aliases: 'fried Brussels sprouts', course: 'starter', parts: { brusselsSprouts: 210, oil: 26, balsamic: 15, honey: 10 }, mayContain: { pork: 'often made with bacon', dairy: 'often comes with cheese' } },
   { name: 'Soft pretzel', aliases: 'pretzel bites, pretzel sticks, Bavarian pretzel, giant pretzel, pretzels and beer cheese', course: 'starter', parts: { pretzel: 170, cheeseSauce: 70, butter: 10, mustard: 15 } },

@@ -44,6 +44,7 @@ export const BREAKFAST_DISHES: DishEntry[] = [
   { name: 'Chicken biscuit', course: 'main', parts: { biscuit: 95, chickenBreast: 85, breading: 40, honey: 12 }, swap: 'chickenBreast' },
   { name: 'Croissant sandwich', aliases: 'breakfast croissant, filled croissant, ham and cheese croissant', course: 'main', parts: { croissant: 80, ham: 55, swissCheese: 30 }, swap: 'ham' },
   { name: 'Breakfast burrito', aliases: 'breakfast wrap, egg wrap', course: 'main', parts: { flourTortilla: 100, scrambledEgg: 130, homeFries: 90, cheddar: 40, breakfastSausage: 50, salsa: 40 }, swap: 'breakfastSausage' },
+  { name: 'Breakfast tacos', aliases: 'egg tacos', course: 'main', parts: { flourTortilla: 90, scrambledEgg: 130, cheddar: 30, homeFries: 50, salsa: 40 }, pieces: 2, mayContain: { pork: 'often made with bacon or chorizo' } },
   { name: 'Bagel and lox', aliases: 'lox bagel, bagel with lox, smoked salmon bagel, lox and cream cheese, lox, nova bagel, salmon bagel', course: 'main', parts: { bagel: 115, smokedSalmon: 70, creamCheese: 50, tomato: 30, redOnion: 12, capers: 6 } },
   { name: 'Bagel sandwich', aliases: 'bagelwich', course: 'main', parts: { bagel: 115, turkey: 80, creamCheese: 30, tomato: 30, lettuce: 12 }, swap: 'turkey' },
   { name: 'Smoked salmon plate', aliases: 'smoked salmon, smoked salmon platter, saumon fumé, salmón ahumado, Räucherlachs', course: 'starter', parts: { smokedSalmon: 95, creamCheese: 30, ryeBread: 50, capers: 8, redOnion: 12 } },

@@ -35,6 +35,7 @@ export const SOUTHERN_DISHES: DishEntry[] = [
   { name: 'Cajun pasta', aliases: 'Cajun chicken pasta, jambalaya pasta, blackened chicken pasta, rattlesnake pasta', course: 'main', parts: { pasta: 280, chicken: 125, alfredoSauce: 170, bellPepper: 45, parmesan: 12, oil: 10 }, swap: 'chicken', mayContain: { pork: 'often made with pork sausage' } },
   { name: 'Dirty rice', course: 'side', parts: { rice: 160, groundPork: 30, chickenLiver: 20, creoleBase: 30 } },
   { name: 'Boudin', aliases: 'boudin balls', course: 'starter', parts: { groundPork: 75, rice: 70, liver: 15, breading: 45, remoulade: 25 }, pieces: 4, mayContain: { dairy: 'often dipped in milk or buttermilk' } },
+  { name: 'Fried alligator', aliases: 'gator bites, alligator bites', course: 'starter', parts: { frogLegs: 140, breading: 70, remoulade: 35 }, mayContain: { dairy: 'often dipped in milk or buttermilk', seafood: 'alligator is often sold and fried as seafood' } },
   { name: 'Fried green tomatoes', course: 'starter', parts: { tomato: 170, breading: 80, buttermilk: 15, remoulade: 35 }, pieces: 4 },
   { name: 'Hush puppies', aliases: 'hushpuppies, corn fritters', course: 'side', parts: { cornmeal: 50, flour: 15, buttermilk: 35, egg: 12, oil: 20 }, pieces: 5 },
   { name: 'Fried okra', course: 'side', parts: { okra: 100, breading: 55 }, mayContain: { dairy: 'often dipped in milk or buttermilk' } },
