@@ -1,4 +1,4 @@
-import type { AnalysisKind } from '@menu-calories/core';
+import type { AnalysisKind, DayBudget } from '@menu-calories/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -17,7 +17,8 @@ export type StackRoutes = {
   /** Shows the progress of a pending analysis, or why it failed. */
   Analyzing: { analysisId: string };
   MenuResult: { analysisId: string };
-  Dish: { analysisId: string; dishId: string };
+  /** `rankedFor` is the day that the menu behind it was scored against. */
+  Dish: { analysisId: string; dishId: string; rankedFor: DayBudget };
   MakeItFit: { analysisId: string; dishId: string };
   SeeOnMenu: { analysisId: string; dishId: string };
   MealResult: { analysisId: string };

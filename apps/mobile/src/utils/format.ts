@@ -12,9 +12,17 @@ export function unitOf(nutrient: Nutrient): string {
 }
 
 /** "540–720 kcal", or one figure where both ends are the same. */
-export function formatRange(ranges: Ranges, nutrient: Nutrient): string {
+export function formatRange(ranges: Ranges, nutrient: Nutrient, { unit = true } = {}): string {
   const ends = new Set([formatAmount(ranges[`${nutrient}Min`]), formatAmount(ranges[`${nutrient}Max`])]);
-  return `${[...ends].join('–')} ${unitOf(nutrient)}`;
+  return [...ends].join('–') + (unit ? ` ${unitOf(nutrient)}` : '');
+}
+
+export function formatMacros(ranges: Ranges): { label: string; value: string }[] {
+  return [
+    { label: 'Protein', value: formatRange(ranges, 'protein') },
+    { label: 'Carbs', value: formatRange(ranges, 'carb') },
+    { label: 'Fat', value: formatRange(ranges, 'fat') },
+  ];
 }
 
 /** "−120" or "+8", with a true minus sign. */

@@ -1,0 +1,61 @@
+import { CONFIDENCE_LABELS, STATEMENTS } from '@menu-calories/core';
+import type { ReactElement } from 'react';
+import { AppText, Card, Headline, IconLine, Screen, Section, Stack, type IconName } from '../components';
+
+const METHOD: readonly [IconName, string][] = [
+  ['scan', 'Our AI reads the text of your menu. A dish is suggested only if its name is on the page.'],
+  [
+    'cutlery',
+    'From its name and description we work out the likely ingredients, in restaurant portions, and add up their nutrients.',
+  ],
+  ['sparks', 'The middle of the range is our best estimate. It is what gets scored and logged.'],
+  [
+    'camera',
+    'A meal photo is matched to the dishes we know and given a typical portion. It can’t show oil, sauce or weight, so adjust the portion.',
+  ],
+];
+
+const CONFIDENCE = [
+  [CONFIDENCE_LABELS.high, 'The menu prints the calories, and we use its figure.'],
+  [CONFIDENCE_LABELS.medium, 'We know the dish or its main ingredients, but not this kitchen’s portion.'],
+  [CONFIDENCE_LABELS.low, 'We could make out little of what is in it. Treat it as a rough guess.'],
+];
+
+export function HowEstimatesWorkScreen(): ReactElement {
+  return (
+    <Screen title="How estimates work">
+      <Headline
+        title="A range, because kitchens differ"
+        text={`Every menu and photo figure is an ${STATEMENTS.estimate}`}
+      />
+      <Section title="The method">
+        <Card>
+          {METHOD.map(([icon, text]) => (
+            <IconLine key={icon} large icon={icon} text={text} />
+          ))}
+        </Card>
+      </Section>
+      <Section title="Confidence">
+        <Card>
+          {CONFIDENCE.map(([label, text]) => (
+            <Stack key={label} accessible>
+              <AppText variant="label">{label}</AppText>
+              <AppText variant="small">{text}</AppText>
+            </Stack>
+          ))}
+        </Card>
+      </Section>
+      <Section title="The Fit Score">
+        <AppText>{`${STATEMENTS.fitScore} Tap any score to see its three parts: calories, protein and confidence.`}</AppText>
+      </Section>
+      <Section title="Allergens and health">
+        <AppText>
+          We go by the words on the menu and by how a dish is usually made. We can misread a word, and we can’t see into
+          the kitchen.
+        </AppText>
+        <AppText>{STATEMENTS.disclaimer}</AppText>
+      </Section>
+      <AppText variant="small">{STATEMENTS.usdaCredit}</AppText>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import type { AnalysisKind } from '@menu-calories/core';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Card, EmptyState, IconButton, Row, Stack, Touchable } from '../../components';
+import { canOpenSystemSettings, openSystemSettings, useCameraAccess, Viewfinder } from '../../device';
+import { CORNER, SPACE, themedStyles } from '../../theme';
+
+const HINTS: Record<AnalysisKind, string> = {
+  menu: 'Fill the frame with one page, or choose a screenshot from your library.',
+  photo: 'Show the whole plate, from a little above.',
+};
+
+interface Props {
+  kind: AnalysisKind;
+  busy: boolean;
+  onPhoto: (photo: Promise<string>) => void;
+  onLibrary: () => void;
+}
+
+/** The viewfinder and its controls, or the photo library where there is no camera to use. */
+export function CameraPanel({ kind, busy, onPhoto, onLibrary }: Props): ReactElement {
+  const styles = useStyles();
+  const { status, request } = useCameraAccess();
+  const viewfinder = useRef<ComponentRef<typeof Viewfinder>>(null);
+  const [camera, setCamera] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [torch, setTorch] = useState(false);
+
+  useEffect(() => {
+    if (status === 'undecided') void request();
+  }, [status, request]);
+
+  const denied = status === 'denied';
+  if (denied || camera === 'failed') {
+    return (
+      <Card>
+        <EmptyState
+          icon="camera"
+          title={denied ? 'Camera access is off' : 'The camera didn’t start'}
+          text={`Choose a ${kind === 'menu' ? 'photo or a screenshot' : 'photo'} from your library${denied ? ', or allow the camera in your settings' : ''}.`}
+        >
+          <Button icon="library" label="Choose from library" busy={busy} onPress={onLibrary} />
+          {denied && canOpenSystemSettings && (
+            <Button variant="secondary" label="Open Settings" onPress={openSystemSettings} />
+          )}
+        </EmptyState>
+      </Card>
+    );
+  }
+
+  return (
+    <Stack fill gap="md">
+      <View style={styles.frame}>
+        {status === 'granted' && (
+          <Viewfinder
+            ref={viewfinder}
+            style={StyleSheet.absoluteFill}
+            torch={torch}
+            onReady={() => setCamera('ready')}
+            onFailure={() => setCamera('failed')}
+          />
+        )}
+        <View style={styles.guide} />
+      </View>
+      <AppText variant="small" centered>
+        {HINTS[kind]}
+      </AppText>
+      <Row style={styles.controls}>
+        <IconButton
+          icon="library"
+          label="Choose from library"
+          disabled={busy}
+          style={styles.side}
+          onPress={onLibrary}
+        />
+        <Touchable
+          aria-label="Take photo"
+          disabled={busy || camera !== 'ready'}
+          style={styles.shutter}
+          onPress={() => viewfinder.current && onPhoto(viewfinder.current.takePhoto())}
+        >
+          <View style={styles.shutterCore} />
+        </Touchable>
+        <IconButton
+          icon={torch ? 'flash' : 'flashOff'}
+          label="Light"
+          role="switch"
+          aria-checked={torch}
+          style={[styles.side, torch && styles.lit]}
+          onPress={() => setTorch(!torch)}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  frame: { flex: 1, minHeight: 220, overflow: 'hidden', borderRadius: CORNER.hero, backgroundColor: palette.onAccent },
+  guide: {
+    flex: 1,
+    margin: SPACE.lg,
+    borderRadius: CORNER.panel,
+    borderWidth: 2,
+    borderColor: palette.accent,
+    pointerEvents: 'none',
+  },
+  controls: { justifyContent: 'space-evenly' },
+  side: { width: 56, height: 56 },
+  lit: { borderColor: palette.warning, backgroundColor: palette.warningWash },
+  shutter: { width: 80, height: 80, padding: 5, borderRadius: CORNER.round, borderWidth: 3, borderColor: palette.ink },
+  shutterCore: { flex: 1, borderRadius: CORNER.round, backgroundColor: palette.accent },
+}));

@@ -1,0 +1,84 @@
+import { applyModifications, scoreFit, type Dish, type Modification } from '@menu-calories/core';
+import { useNavigation, StackActions } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import {
+  AppText,
+  Button,
+  Card,
+  EstimateStatement,
+  ExclusionLines,
+  OptionCard,
+  Row,
+  Screen,
+  Stack,
+} from '../../components';
+import { useDayBudget, useProfile } from '../../state';
+import { formatDelta, formatRange } from '../../utils/format';
+import { logEstimate } from '../../utils/logWithUndo';
+import { DayImpact } from './DayImpact';
+import { ScoreRing } from './ScoreRing';
+
+interface Props {
+  analysisId: string;
+  dish: Dish;
+  changes: readonly Modification[];
+}
+
+/** Make It Fit for the chosen dish: tick the changes to order, and the range follows. */
+export function Changes({ analysisId, dish, changes }: Props): ReactElement {
+  const navigation = useNavigation();
+  const day = useDayBudget();
+  const exclusions = useProfile((profile) => profile.exclusions);
+  const [skipped, setSkipped] = useState<readonly Modification[]>([]);
+  const chosen = changes.filter((change) => !skipped.includes(change));
+  const ranges = applyModifications(dish, chosen);
+  const scored = dish.fitScore !== null;
+
+  async function log(): Promise<void> {
+    const name = chosen.length > 0 ? `${dish.name} (modified)` : dish.name;
+    if (await logEstimate({ source: 'makeItFit', sourceId: analysisId, name, ranges }, dish)) {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
+    }
+  }
+
+  return (
+    <Screen title="Make It Fit" footer={<Button icon="plus" label="Log modified dish" onPress={log} />}>
+      <EstimateStatement allergens />
+      <Card testID="modified-dish">
+        <Row top gap="md">
+          <Stack fill gap="xs">
+            <AppText variant="eyebrow">With your changes</AppText>
+            <AppText variant="heading" role="heading">
+              {dish.name}
+            </AppText>
+          </Stack>
+          {scored && <ScoreRing score={scoreFit({ ...ranges, confidence: dish.confidence }, day).score} />}
+        </Row>
+        <DayImpact ranges={ranges} day={day} />
+        <AppText variant="caption">
+          {`As on the menu: ${formatRange(dish, 'kcal')}, ${formatRange(dish, 'protein')} protein`}
+          {scored && `, Fit Score ${scoreFit(dish, day).score}`}
+        </AppText>
+        <ExclusionLines food={dish} exclusions={exclusions} source="menu" />
+      </Card>
+      <Stack gap="sm">
+        <AppText variant="strong" role="heading">
+          {changes.length > 0 ? 'What to ask for' : 'We found nothing worth changing in this dish.'}
+        </AppText>
+        {changes.map((change) => {
+          const selected = chosen.includes(change);
+          return (
+            <OptionCard
+              key={change.label}
+              multiple
+              label={change.label}
+              detail={`${formatDelta(change.kcalDelta)} kcal · ${formatDelta(change.proteinDelta)} g protein`}
+              selected={selected}
+              onPress={() => setSkipped(selected ? [...skipped, change] : skipped.filter((other) => other !== change))}
+            />
+          );
+        })}
+      </Stack>
+    </Screen>
+  );
+}
