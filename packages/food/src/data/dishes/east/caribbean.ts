@@ -58,4 +58,6 @@ export const CARIBBEAN_DISHES: DishEntry[] = [
   { name: 'Cornmeal porridge', aliases: 'hominy porridge', course: 'main', parts: { cornmeal: 55, coconutMilk: 70, milk: 130, condensedMilk: 38, water: 130 } },
   { name: 'Caribbean rum cake', aliases: 'black cake', course: 'dessert', parts: { spongeCake: 75, driedFruit: 28, butter: 10, spirit: 10, sugar: 12 }, mayContain: { nuts: 'often has nuts' } },
   { name: 'Sweet potato pudding', aliases: 'cassava pone, gizzada', course: 'dessert', parts: { sweetPotato: 90, coconutMilk: 45, brownSugar: 30, flour: 18, butter: 8 } },
+  { name: 'Jamaican rice and peas', aliases: 'rice and peas', course: 'side', parts: { riceAndPeas: 280 } },
+  { name: 'Jamaican steamed cabbage', course: 'side', parts: { cabbage: 160, carrot: 25, oil: 9 }, mayContain: { dairy: 'often made with butter' } },
 ];
