@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost, ToastHost } from './src/components';
+import { StorageNotice } from './src/components/StorageNotice';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { launch } from './src/state';
 import { FONT_FILES } from './src/theme';
@@ -24,6 +25,7 @@ export function App(): ReactElement | null {
     <GestureHandlerRootView onLayout={SplashScreen.hide}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
+        <StorageNotice />
         <RootNavigator />
         <ToastHost />
         <ConfirmHost />

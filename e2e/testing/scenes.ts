@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
+import { DAILY_SCENES } from './dailyScenes';
 import type { Diner, Start } from './diner';
 import { dish, drink, longMenu, meal, MENU } from './dishes';
 import type { FakeServer } from './fakeServer';
@@ -180,7 +181,7 @@ export const RESULT_SCENES: Record<string, Scene> = {
   'how-estimates-work': { reach: scanThen(/How estimates work$/), shows: 'The method', thorough: true },
 };
 
-export const SCENES: Record<string, Scene> = { ...RESULT_SCENES };
+export const SCENES: Record<string, Scene> = { ...RESULT_SCENES, ...DAILY_SCENES };
 
 export async function visit(scene: Scene, diner: Diner, fake: FakeServer) {
   if (scene.answer) fake.answer = scene.answer;

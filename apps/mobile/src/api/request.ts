@@ -29,6 +29,7 @@ export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return new ApiError('server');
   if (!error.response) return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
   const { status, data } = error.response;
+  if (status === 408) return new ApiError('timeout');
   // Only our own error body counts as a refusal. A captive portal's 403 or a proxy's 404 must not empty the outbox.
   const failure = failureSchema.safeParse(data).data;
   return new ApiError(failure && status < 500 && status !== 429 ? 'refused' : 'server', failure);

@@ -1,5 +1,5 @@
 import { analysesLeft } from '@menu-calories/core';
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import { isOffline } from '../device/network';
 import { useEntitlement } from './entitlement';
 import { useProfile } from './profile';

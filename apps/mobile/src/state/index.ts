@@ -18,13 +18,14 @@ export {
   logFood,
   logStore,
   removeEntry,
+  restoreEntry,
   updateEntry,
   useDayBudget,
   useDayLog,
   type DayLog,
   type Food,
 } from './log';
-export { entryAmounts, isAiEstimate, type LogEntry, type Totals } from './logEntry';
+export { baseOf, entryAmounts, exactRanges, isAiEstimate, type LogEntry, type Totals } from './logEntry';
 export { makeItFit, type FitOutcome } from './makeItFit';
 export { setConsent, setExclusion, updateProfile, useProfile, type Profile } from './profile';
 export { saveResult, useResult, type Result, type ResultState } from './results';

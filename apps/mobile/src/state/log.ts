@@ -1,9 +1,9 @@
-import { midpoint, type DayBudget, type Ranges, type Targets } from '@menu-calories/core';
+import type { DayBudget, Ranges, Targets } from '@menu-calories/core';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
 import { confirmHaptic } from '../device/haptics';
-import { logEntrySchema, sumEntries, type LogEntry, type Totals } from './logEntry';
+import { baseOf, logEntrySchema, sumEntries, type LogEntry, type Totals } from './logEntry';
 import { useProfile } from './profile';
 import { createMonthlyStore, monthOf } from './storage/monthlyStore';
 import { refreshToday, useToday } from './today';
@@ -19,7 +19,6 @@ export interface Food extends Pick<LogEntry, 'source' | 'sourceId' | 'name'> {
 }
 
 const DOUBLE_TAP_MS = 800;
-const toHundredths = (value: number): number => Math.round(value * 100) / 100;
 let lastLogged: { food: string; at: number; entry: LogEntry } | undefined;
 
 /** The same food twice within a moment is one double tap, and gives the first entry again. */
@@ -28,7 +27,6 @@ export async function logFood(food: Food): Promise<LogEntry> {
   const tap = { food: JSON.stringify(food), at: Date.now() };
   if (lastLogged?.food === tap.food && Math.abs(tap.at - lastLogged.at) < DOUBLE_TAP_MS) return lastLogged.entry;
 
-  const grams = (nutrient: 'protein' | 'carb' | 'fat'): number => toHundredths(midpoint(ranges, nutrient));
   // Checked here, because one bad row would make its whole month unreadable.
   const entry = logEntrySchema.parse({
     id: randomUUID(),
@@ -38,13 +36,7 @@ export async function logFood(food: Food): Promise<LogEntry> {
     sourceId,
     name,
     portion,
-    base: {
-      kcalMin: toHundredths(ranges.kcalMin),
-      kcalMax: toHundredths(ranges.kcalMax),
-      proteinG: grams('protein'),
-      carbG: grams('carb'),
-      fatG: grams('fat'),
-    },
+    base: baseOf(ranges),
   });
   lastLogged = { ...tap, entry };
   await logStore.change(monthOf(date), (rows) => [...rows, entry]);
@@ -66,6 +58,15 @@ export async function updateEntry(
 export async function removeEntry({ id, date }: EntryAddress): Promise<void> {
   if (lastLogged?.entry.id === id) lastLogged = undefined;
   await logStore.change(monthOf(date), (rows) => rows.filter((row) => row.id !== id));
+}
+
+/** Undoes `removeEntry`, in the entry's old place. */
+export async function restoreEntry(entry: LogEntry): Promise<void> {
+  await logStore.change(monthOf(entry.date), (rows) =>
+    [...rows.filter((row) => row.id !== entry.id), entry].sort(
+      (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
+    ),
+  );
 }
 
 export interface DayLog {

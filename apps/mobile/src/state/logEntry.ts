@@ -1,4 +1,6 @@
+import { midpoint, type Ranges } from '@menu-calories/core';
 import { z } from 'zod';
+import { roundTo } from '../utils/typedNumbers';
 
 const amount = z.number().nonnegative();
 
@@ -24,7 +26,31 @@ export interface Totals {
   fatG: number;
 }
 
-const toTenths = (grams: number): number => Math.round(grams * 10) / 10;
+const toTenths = (grams: number): number => roundTo(grams, 1);
+
+export function baseOf(ranges: Ranges): LogEntry['base'] {
+  return {
+    kcalMin: roundTo(ranges.kcalMin, 2),
+    kcalMax: roundTo(ranges.kcalMax, 2),
+    proteinG: roundTo(midpoint(ranges, 'protein'), 2),
+    carbG: roundTo(midpoint(ranges, 'carb'), 2),
+    fatG: roundTo(midpoint(ranges, 'fat'), 2),
+  };
+}
+
+/** Figures that are calculated or typed rather than estimated, as ranges of no width. */
+export function exactRanges({ kcal, proteinG, carbG, fatG }: Totals): Ranges {
+  return {
+    kcalMin: kcal,
+    kcalMax: kcal,
+    proteinMin: proteinG,
+    proteinMax: proteinG,
+    carbMin: carbG,
+    carbMax: carbG,
+    fatMin: fatG,
+    fatMax: fatG,
+  };
+}
 
 export function entryAmounts({
   base,

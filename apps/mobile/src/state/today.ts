@@ -1,4 +1,5 @@
-import { format, startOfTomorrow } from 'date-fns';
+import { format } from 'date-fns/format';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { create } from 'zustand';
 
 export const localDate = (moment: Date = new Date()): string => format(moment, 'yyyy-MM-dd');

@@ -1,4 +1,5 @@
-import { format as formatDate, parseISO } from 'date-fns';
+import { format as formatDate } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import type { Format } from './format';
 import { loadKey, saveKey, type KeyFormat } from './keys';

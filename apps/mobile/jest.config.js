@@ -1,0 +1,15 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/src'],
+  testEnvironment: '<rootDir>/src/testing/environment.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/setup.js'],
+  moduleNameMapper: { '^iconoir/(.*)$': '<rootDir>/../../node_modules/iconoir-react-native/dist/regular/$1' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|iconoir))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 };
