@@ -2,7 +2,7 @@ import type { DishEntry, IngredientTable } from '../../../schema';
 
 // prettier-ignore
 export const FRENCH_COMPONENTS: IngredientTable = {
-  mornaySauce: { name: 'Mornay sauce', aliases: 'Mornay', role: 'sauce', grams: 80, of: { bechamel: 80, gruyere: 20 } },
+  mornaySauce: { name: 'Mornay sauce', role: 'sauce', grams: 80, of: { bechamel: 80, gruyere: 20 } },
 };
 
 /** French bistro and brasserie dishes. */
@@ -27,7 +27,7 @@ export const FRENCH_DISHES: DishEntry[] = [
   { name: 'Cheese soufflé', aliases: 'soufflé au fromage', course: 'starter', parts: { egg: 85, bechamel: 85, gruyere: 42, butter: 6 } },
   { name: 'Salade niçoise', aliases: 'niçoise, niçoise salad, tuna niçoise', course: 'main', parts: { cannedTuna: 105, egg: 55, potato: 90, greenBeans: 60, tomato: 65, olives: 22, anchovy: 10, lettuce: 80, vinaigrette: 45 }, swap: 'cannedTuna' },
   { name: 'Salade lyonnaise', aliases: 'frisée aux lardons, frisée salad', course: 'starter', parts: { endive: 100, bacon: 40, egg: 50, croutons: 20, vinaigrette: 35 } },
-  { name: 'Goat cheese salad', aliases: "salade de chèvre chaud, chèvre chaud, goat's cheese salad, ensalada de queso de cabra, geitenkaas salade", course: 'main', parts: { mixedGreens: 110, goatCheese: 80, baguette: 40, walnut: 16, honey: 12, vinaigrette: 35 }, mayContain: { pork: 'often made with bacon' } },
+  { name: 'Goat cheese salad', aliases: 'salade de chèvre chaud, chèvre chaud, ensalada de queso de cabra, geitenkaas salade', course: 'main', parts: { mixedGreens: 110, goatCheese: 80, baguette: 40, walnut: 16, honey: 12, vinaigrette: 35 }, mayContain: { pork: 'often made with bacon' } },
   { name: 'Salade landaise', aliases: 'salade périgourdine, salade de gésiers', course: 'main', parts: { mixedGreens: 110, chickenGizzard: 65, duckBreast: 45, foieGras: 25, walnut: 14, vinaigrette: 38 }, mayContain: { pork: 'often made with bacon' } },
   { name: 'Endive salad', aliases: "salade d'endives", course: 'starter', parts: { endive: 130, blueCheese: 32, walnut: 20, pear: 55, vinaigrette: 30 } },
   { name: 'Leeks vinaigrette', aliases: 'poireaux vinaigrette', course: 'starter', parts: { leek: 170, vinaigrette: 38, egg: 25 }, mayContain: { nuts: 'often made with nuts' } },
@@ -45,19 +45,19 @@ export const FRENCH_DISHES: DishEntry[] = [
   { name: 'Steak frites', aliases: 'steak and frites, steak and fries, steak and chips, entrecôte frites', course: 'main', parts: { stripSteak: 220, garlicButter: 18, fries: 180 }, swap: 'stripSteak' },
   { name: 'Steak au poivre', aliases: 'pepper steak au poivre, peppercorn steak, filet au poivre, Pfeffersteak, filetto al pepe verde, steak Diane', course: 'main', parts: { steak: 220, pepperSauce: 80, butter: 10 }, sides: { fries: 150 }, swap: 'steak' },
   { name: 'Chateaubriand', aliases: 'tournedos Rossini', course: 'main', parts: { filetMignon: 230, hollandaise: 45, demiGlace: 35 }, sides: { roastPotato: 150, greenBeans: 70 } },
-  { name: 'Boeuf bourguignon', aliases: 'beef bourguignon, bourguignon, beef burgundy, daube', course: 'main', parts: { braisedBeef: 200, wineSauce: 140, bacon: 20, mushroom: 50, carrot: 50, onion: 35 }, sides: { mashedPotato: 180 }, swap: 'braisedBeef' },
+  { name: 'Boeuf bourguignon', aliases: 'beef bourguignon, bourguignon, beef burgundy, daube', course: 'main', parts: { braisedBeef: 180, wineSauce: 140, bacon: 20, mushroom: 50, carrot: 50, onion: 35 }, sides: { mashedPotato: 180 }, swap: 'braisedBeef' },
   { name: 'Coq au vin', aliases: 'coq au Riesling', course: 'main', parts: { chickenLeg: 230, wineSauce: 140, bacon: 22, mushroom: 55, onion: 40 }, sides: { mashedPotato: 170 }, swap: 'chickenLeg' },
-  { name: 'Blanquette de veau', aliases: 'blanquette, fricassée, Hühnerfrikassee', course: 'main', parts: { veal: 180, creamSauce: 150, mushroom: 50, carrot: 50 }, sides: { rice: 160 }, swap: 'veal' },
-  { name: 'Pot-au-feu', aliases: 'bollito misto', course: 'main', parts: { braisedBeef: 200, beefStock: 220, carrot: 80, leek: 60, potato: 120, boneMarrow: 12 }, swap: 'braisedBeef' },
+  { name: 'Blanquette de veau', aliases: 'blanquette, fricassée, Hühnerfrikassee', course: 'main', parts: { veal: 160, creamSauce: 150, mushroom: 50, carrot: 50 }, sides: { rice: 160 }, swap: 'veal' },
+  { name: 'Pot-au-feu', aliases: 'bollito misto', course: 'main', parts: { braisedBeef: 180, beefStock: 220, carrot: 80, leek: 60, potato: 120, boneMarrow: 12 }, swap: 'braisedBeef' },
   { name: 'Cassoulet', course: 'main', parts: { whiteBeans: 250, duck: 100, sausage: 75, porkBelly: 35, duckFat: 10, breadcrumbs: 12 } },
   { name: 'Duck confit', aliases: 'confit de canard, confit duck, duck leg, confit de pato', course: 'main', parts: { duck: 170, duckFat: 12 }, sides: { roastPotato: 180, mixedGreens: 40, vinaigrette: 12 } },
   { name: 'Duck breast', aliases: "magret de canard, magret, Entenbrust, petto d'anatra, eendenborst", course: 'main', parts: { duckBreast: 190, demiGlace: 45, honey: 10 }, sides: { roastPotato: 150, vegetables: 80 }, mayContain: { dairy: 'often cooked with butter' } },
   { name: "Duck à l'orange", aliases: "canard à l'orange", course: 'main', parts: { duck: 200, orangeJuice: 60, demiGlace: 40, sugar: 14, butter: 10 }, sides: { roastPotato: 150 } },
   { name: 'Roast quail', aliases: 'quail, squab, pigeon, caille, codorniz, guinea fowl, pheasant, poussin, Cornish hen', course: 'main', parts: { quail: 180, demiGlace: 45, butter: 14 }, sides: { vegetables: 100, roastPotato: 100 }, swap: 'quail', mayContain: { pork: 'often made with bacon' } },
   { name: 'Lapin à la moutarde', aliases: 'rabbit, braised rabbit, lapin, coniglio, conejo', course: 'main', parts: { rabbit: 200, creamSauce: 100, mustard: 14, oil: 8 }, sides: { eggPasta: 150 }, swap: 'rabbit', mayContain: { pork: 'often made with bacon' } },
-  { name: 'Chicken cordon bleu', aliases: 'cordon bleu, cachopo, San Jacobo, flamenquín', course: 'main', parts: { chickenBreast: 170, ham: 40, swissCheese: 45, breading: 75 }, sides: { fries: 140 }, swap: 'chickenBreast' },
-  { name: 'Poulet à la crème', aliases: 'suprême de volaille, chicken supreme, poulet à la moutarde, chicken Dijon, chicken à la king', course: 'main', parts: { chickenBreast: 200, creamSauce: 130, mushroom: 50, butter: 8 }, sides: { rice: 160 }, swap: 'chickenBreast' },
-  { name: 'Poulet basquaise', aliases: 'chicken Provençal', course: 'main', parts: { chickenThigh: 210, bellPepper: 90, tomatoSauce: 120, oliveOil: 14 }, sides: { rice: 160 }, swap: 'chickenThigh', mayContain: { pork: 'often made with ham' } },
+  { name: 'Chicken cordon bleu', aliases: 'cordon bleu, cachopo, San Jacobo, flamenquín', course: 'main', parts: { chickenBreast: 155, ham: 40, swissCheese: 45, breading: 75 }, sides: { fries: 140 }, swap: 'chickenBreast' },
+  { name: 'Poulet à la crème', aliases: 'suprême de volaille, chicken supreme, poulet à la moutarde, chicken Dijon, chicken à la king', course: 'main', parts: { chickenBreast: 180, creamSauce: 130, mushroom: 50, butter: 8 }, sides: { rice: 160 }, swap: 'chickenBreast' },
+  { name: 'Poulet basquaise', aliases: 'chicken Provençal', course: 'main', parts: { chickenThigh: 190, bellPepper: 90, tomatoSauce: 120, oliveOil: 14 }, sides: { rice: 160 }, swap: 'chickenThigh', mayContain: { pork: 'often made with ham' } },
   { name: "Navarin d'agneau", aliases: 'navarin, lamb stew', course: 'main', parts: { lamb: 180, gravy: 140, carrot: 60, turnip: 50, potato: 100, oil: 8 }, swap: 'lamb', mayContain: { dairy: 'often cooked with butter' } },
   { name: 'Leg of lamb', aliases: "gigot d'agneau, gigot, roast lamb, lamb shoulder, cordero asado, lechazo, abbacchio", course: 'main', parts: { lambLeg: 220, gravy: 70, oliveOil: 8 }, sides: { roastPotato: 170, greenBeans: 70 }, swap: 'lambLeg' },
   { name: 'Ris de veau', aliases: 'sweetbreads, mollejas', course: 'main', parts: { sweetbreads: 160, butter: 24, flour: 10, demiGlace: 45 }, sides: { vegetables: 90 } },
@@ -66,7 +66,7 @@ export const FRENCH_DISHES: DishEntry[] = [
   { name: 'Hachis parmentier', aliases: 'parmentier', course: 'main', parts: { groundBeef: 150, mashedPotato: 250, gruyere: 25, onion: 30 }, sides: { mixedGreens: 50, vinaigrette: 14 }, swap: 'groundBeef' },
   { name: 'Tartiflette', course: 'main', parts: { potato: 270, brie: 100, bacon: 45, onion: 50, cream: 50 }, sides: { mixedGreens: 50, vinaigrette: 14 } },
   { name: 'Aligot', aliases: 'truffade', course: 'side', parts: { mashedPotato: 170, gruyere: 65, cream: 20 } },
-  { name: 'Vol-au-vent', aliases: 'bouchée à la reine, koninginnenhapje', course: 'main', parts: { puffPastry: 65, chicken: 120, creamSauce: 150, mushroom: 50 }, sides: { fries: 130 }, swap: 'chicken', mayContain: { pork: 'the meat often includes pork' } },
+  { name: 'Vol-au-vent', aliases: 'bouchée à la reine, koninginnenhapje', course: 'main', parts: { puffPastry: 65, chicken: 110, creamSauce: 150, mushroom: 50 }, sides: { fries: 130 }, swap: 'chicken', mayContain: { pork: 'the meat often includes pork' } },
   { name: 'Moules frites', aliases: 'mussels and fries, mosselen met friet', course: 'main', parts: { mussel: 210, whiteWine: 70, butter: 22, shallot: 25, fries: 180, mayonnaise: 20 } },
   { name: 'Sole meunière', aliases: 'Dover sole, meunière, sole, lenguado, sogliola, Seezunge, skate wing', course: 'main', parts: { sole: 200, butter: 38, flour: 12, lemon: 15 }, sides: { potato: 150 }, swap: 'sole' },
   { name: 'Trout amandine', aliases: 'trout almondine, amandine, truite aux amandes', course: 'main', parts: { trout: 190, butter: 30, almond: 22, flour: 8 }, sides: { greenBeans: 90, potato: 120 }, swap: 'trout' },
@@ -84,4 +84,10 @@ export const FRENCH_DISHES: DishEntry[] = [
   { name: 'Kouign-amann', course: 'dessert', parts: { croissant: 70, butter: 10, sugar: 22 } },
   { name: 'Mont Blanc', course: 'dessert', parts: { chestnut: 55, sugar: 22, whippedCream: 45, meringue: 18 } },
   { name: 'Poire belle Hélène', aliases: 'poached pear', course: 'dessert', parts: { pear: 140, iceCream: 65, chocolateSauce: 32, syrup: 15 }, mayContain: { nuts: 'often made with almonds' } },
+  { name: 'Garbure', aliases: 'potée', course: 'main', parts: { cabbage: 130, whiteBeans: 110, potato: 90, duck: 70, ham: 40, chickenStock: 200 } },
+  { name: 'Pipérade', course: 'starter', parts: { bellPepper: 120, tomato: 80, onion: 40, egg: 55, oliveOil: 14 }, mayContain: { pork: 'often made with ham' } },
+  { name: 'Ballotine', aliases: 'galantine, paupiette', course: 'main', parts: { chicken: 145, groundPork: 45, demiGlace: 50, butter: 10 }, sides: { vegetables: 100, mashedPotato: 120 }, swap: 'chicken', mayContain: { nuts: 'often made with nuts' } },
+  { name: 'Oeufs en meurette', course: 'starter', parts: { egg: 100, wineSauce: 90, bacon: 22, mushroom: 30, croutons: 16 } },
+  { name: 'Rognons de veau', aliases: 'rognons, devilled kidneys', course: 'main', parts: { kidney: 170, creamSauce: 90, mustard: 10, butter: 10 }, sides: { mashedPotato: 150 } },
+  { name: 'Soupe au pistou', course: 'starter', parts: { vegetableStock: 170, vegetables: 100, whiteBeans: 55, pasta: 30, oliveOil: 14, parmesan: 8, basil: 6 }, mayContain: { nuts: 'often made with pesto or pine nuts' } },
 ];

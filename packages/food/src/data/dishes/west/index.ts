@@ -7,6 +7,7 @@ import { CENTRAL_EUROPEAN_COMPONENTS, CENTRAL_EUROPEAN_DISHES } from './centralE
 import { EASTERN_AND_NORDIC_DISHES } from './easternAndNordic';
 import { FAMILIES_DISHES } from './families';
 import { FRENCH_COMPONENTS, FRENCH_DISHES } from './french';
+import { HISPANIC_CARIBBEAN_DISHES } from './hispanicCaribbean';
 import { IBERIAN_COMPONENTS, IBERIAN_DISHES } from './iberian';
 import { ITALIAN_COMPONENTS, ITALIAN_DISHES } from './italian';
 import { LATIN_AMERICAN_COMPONENTS, LATIN_AMERICAN_DISHES } from './latinAmerican';
@@ -26,6 +27,7 @@ export const WEST_DISHES: DishEntry[] = [
   ...EASTERN_AND_NORDIC_DISHES,
   ...FAMILIES_DISHES,
   ...FRENCH_DISHES,
+  ...HISPANIC_CARIBBEAN_DISHES,
   ...IBERIAN_DISHES,
   ...ITALIAN_DISHES,
   ...LATIN_AMERICAN_DISHES,
