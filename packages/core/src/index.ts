@@ -7,5 +7,6 @@ export * from './limits';
 export * from './quotaPeriod';
 export * from './ranges';
 export * from './ranking';
+export * from './recipe';
 export * from './text';
 export * from './statements';

@@ -1,7 +1,10 @@
 import { program } from 'commander';
-import { BASE_INGREDIENTS } from '../src/data/ingredients';
+import { INGREDIENTS } from '../src/data';
+import { PANTRY } from '../src/data/recipes';
 import { findUsdaMismatches, readUsdaFoods } from './usda';
 import type { UsdaFoods } from './usda';
+
+const TABLES = [INGREDIENTS, PANTRY];
 
 function readOrExit(folder: string): UsdaFoods {
   try {
@@ -16,9 +19,10 @@ program
   .description("Checks every ingredient's fdcId and figures against USDA FoodData Central.")
   .argument('<folder>', 'holds sr_legacy.csv and foundation.csv: fdc_id, description, kcal, protein_g, carb_g, fat_g')
   .action((folder: string) => {
-    const mismatches = findUsdaMismatches(BASE_INGREDIENTS, readOrExit(folder));
+    const foods = readOrExit(folder);
+    const mismatches = TABLES.flatMap((table) => findUsdaMismatches(table, foods));
     if (mismatches.length > 0) program.error(mismatches.join('\n'));
-    const checked = Object.values(BASE_INGREDIENTS).filter((ingredient) => 'fdcId' in ingredient);
+    const checked = TABLES.flatMap((table) => Object.values(table)).filter((ingredient) => 'fdcId' in ingredient);
     console.log(`All ${checked.length} USDA ingredients match.`);
   })
   .parse();
