@@ -1,0 +1,53 @@
+import { readDiets, type DietClaims } from './exclusions/diets';
+import { readMarks, type MarkReading } from './exclusions/marks';
+import type { MenuItemText } from './menuItem';
+import { compose, type Composition } from './plate/compose';
+import { identify, type Identity } from './plate/identify';
+import { applyMeasures } from './plate/measures';
+import type { PlateItem } from './plate/plate';
+import { dishTraits } from './plate/portions';
+import { findStyles, followDiet, prepare } from './plate/preparation';
+import { isUnknown, present, readItem, type ItemReading } from './text/mentions';
+import type { StyleId } from './words/styles';
+
+/** All that follows from a menu item's text, before calibration. */
+export interface Draft {
+  reading: ItemReading;
+  identity: Identity;
+  composition: Composition;
+  marks: MarkReading;
+  diets: DietClaims;
+  styles: StyleId[];
+  items: PlateItem[];
+  traits: string[];
+  confidence: 'low' | 'medium';
+}
+
+/** Low where we had to guess what the dish is, or what a platter holds. Only printed calories earn high. */
+function confidenceOf(
+  { basis }: Identity,
+  { name, description }: ItemReading,
+  styles: readonly StyleId[],
+  isMeasured: boolean,
+): Draft['confidence'] {
+  if (basis === 'nothing' || basis === 'section' || basis === 'description') return 'low';
+  const isOpen = !isMeasured && present(description).filter(({ term }) => term.foodId).length < 3;
+  const isVague =
+    styles.includes('combo') || styles.includes('family') || (basis === 'ingredient' && present(name).some(isUnknown));
+  return isOpen && isVague ? 'low' : 'medium';
+}
+
+export function draftDish(item: MenuItemText): Draft {
+  const reading = readItem(item);
+  const marks = readMarks(item);
+  const diets = readDiets(reading, marks);
+  const identity = identify(reading, item.course);
+  const composition = compose(identity, reading);
+  const styles = findStyles(reading, identity);
+  const plain = followDiet(composition.items, diets.ruledOut);
+  const measures = applyMeasures(plain, reading, identity);
+  const items = prepare(plain, styles, identity);
+  const traits = dishTraits(identity, reading, styles, measures);
+  const confidence = confidenceOf(identity, reading, styles, measures.includes('weight'));
+  return { reading, identity, composition, marks, diets, styles, items, traits, confidence };
+}

@@ -1,0 +1,94 @@
+import { EXCLUSION_KEYS, type ExclusionKey } from '@menu-calories/core';
+import { getFood } from '../foods';
+import { foodOf } from '../plate/head';
+import { lexicon } from '../text/lexicon';
+import type { Field, Mention } from '../text/mentions';
+import { wordsOf, type Phrase } from '../text/phrases';
+import { HAS_CJK } from '../text/tokenize';
+import type { Evidence } from './evidence';
+
+/** The keys that a phrase means, and whether surely. Inside a longer phrase, only what is sure counts. */
+function keysOf(match: Phrase, owner: Mention): { key: ExclusionKey; sure: boolean; reason?: string }[] {
+  const isWhole = match.start === owner.start && match.end === owner.end;
+  const bare = (match.term.allergens ?? [])
+    .filter(({ unsure }) => isWhole || !unsure || !owner.term.foodId)
+    .map(({ key, unsure }) => ({ key, sure: !unsure }));
+  const food = foodOf(match);
+  // The ingredient table knows what its own compounds hold, and a dish's name may use a food's name loosely.
+  const isInsideDish =
+    !owner.term.foodId &&
+    match.start >= owner.start &&
+    match.end <= owner.end &&
+    match.end - match.start === 1 &&
+    !HAS_CJK.test(owner.words);
+  if (!food || !(isWhole || isInsideDish)) return bare;
+  const possible = isWhole
+    ? EXCLUSION_KEYS.flatMap((key) =>
+        food.mayContain[key] ? { key, sure: false, reason: `${food.name}: ${food.mayContain[key]}` } : [],
+      )
+    : [];
+  const held =
+    isWhole || !owner.term.dish?.swap || food.role !== 'protein' || Object.hasOwn(owner.term.dish.parts, food.id)
+      ? food.contains
+      : [];
+  return [...bare, ...held.map((key) => ({ key, sure: true })), ...possible];
+}
+
+/** A diet word speaks for the food that follows it: "vegan mayo", "nut-free pesto". */
+function isQualified({ field, at }: Mention, key: ExclusionKey): boolean {
+  const before = field.mentions[at - 1];
+  return Boolean(
+    before?.term.diet?.rulesOut.includes(key) &&
+    !before.hedged &&
+    !before.absent &&
+    field.mentions[at - 2]?.words !== 'non',
+  );
+}
+
+/**
+ * What the words of one field say. The order is: a known compound, a paid add-on, a negation or diet word, and then
+ * the bare word, which always counts.
+ */
+export function printedEvidence(field: Field): (Evidence & { mention: Mention })[] {
+  const owners = field.mentions.flatMap((mention) => Array<Mention>(mention.end - mention.start).fill(mention));
+  return field.matches.flatMap((match) => {
+    const mention = owners[match.start];
+    if ((mention.absent && match.end <= mention.end) || (mention.term.diet && !mention.hedged)) return [];
+    return keysOf(match, mention).flatMap(({ key, sure, reason }) => {
+      const covering = field.clearances.filter(
+        (span) => span.key === key && span.start <= match.start && match.end <= span.end,
+      );
+      if (covering.some((span) => !span.unsure) || isQualified(mention, key) || mention.term.diet) return [];
+      const words = wordsOf(field, match);
+      const shown = HAS_CJK.test(words) && match.term.foodId ? `${words} (${getFood(match.term.foodId).name})` : words;
+      const guessed = field.tokens.slice(match.start, match.end).some((token) => token.guessed);
+      const doubt = mention.choice
+        ? `${shown} is one of the choices`
+        : mention.hedged
+          ? `the menu warns of ${shown}`
+          : guessed
+            ? `a word that may be "${words}"`
+            : undefined;
+      return {
+        key,
+        sure: sure && !doubt && covering.length === 0,
+        reason: doubt ?? reason ?? (sure ? shown : `the menu says "${words}"`),
+        printed: sure,
+        mention,
+      };
+    });
+  });
+}
+
+let allergenKeys: [string, ExclusionKey][] | undefined;
+
+/** What the last word of cut-off text could have been the start of: "crushed pea…". */
+export function cutOffEvidence(field: Field): Evidence[] {
+  const last = field.cutOff ? field.lastWord : undefined;
+  if (!last || last.length < 2) return [];
+  allergenKeys ??= [...lexicon().terms].flatMap(([key, term]) =>
+    (term.allergens ?? []).map((group): [string, ExclusionKey] => [key, group.key]),
+  );
+  const keys = new Set(allergenKeys.filter(([word]) => word.startsWith(last)).map(([, key]) => key));
+  return [...keys].map((key) => ({ key, sure: false, reason: `the text is cut off at "${last}…"`, printed: true }));
+}

@@ -1,0 +1,32 @@
+import { NUTRIENTS, type Ranges } from '@menu-calories/core';
+import type { Nutrients } from './foods';
+
+/** Macros vary a little more than calories do. */
+const MACRO_SPREAD = 1.1;
+
+export function roundTo(value: number, step: number): number {
+  return Math.round(value / step) * step;
+}
+
+function kcalStep(kcal: number): number {
+  return kcal < 20 ? 1 : kcal < 150 ? 5 : 10;
+}
+
+/** A range in round figures with the best estimate in the middle. `spread` is the share of it on either side. */
+export function around(value: number, spread: number, step = kcalStep(value)): [number, number] {
+  const middle = roundTo(value, step);
+  const reach = Math.min(middle, Math.max(step, roundTo(value * spread, step)));
+  return [middle - reach, middle + reach];
+}
+
+export function toRanges(best: Nutrients, spread: number): Ranges {
+  const bounds = NUTRIENTS.flatMap((nutrient) => {
+    const [min, max] =
+      nutrient === 'kcal' ? around(best.kcal, spread) : around(best[nutrient], spread * MACRO_SPREAD, 1);
+    return [
+      [`${nutrient}Min`, min],
+      [`${nutrient}Max`, max],
+    ];
+  });
+  return Object.fromEntries(bounds) as Ranges;
+}

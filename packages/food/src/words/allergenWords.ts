@@ -1,0 +1,206 @@
+import type { ExclusionKey } from '@menu-calories/core';
+
+export interface AllergenWords {
+  key: ExclusionKey;
+  /** The words only suggest the key. */
+  unsure?: true;
+  /** The ingredient that stands in on the plate where the tables have no entry for a word. */
+  like?: string;
+  words: string;
+}
+
+/** Words that count wherever they stand, even inside a longer name, unless `compounds.ts` or a negation clears them. */
+export const ALLERGEN_WORDS: readonly AllergenWords[] = [
+  {
+    key: 'pork',
+    like: 'pork',
+    words: `pork, pig, piggy, piglet, hog, swine, boar, porker, kurobuta, berkshire, duroc, mangalitsa, iberico, iberica,
+      porchetta, gammon, cerdo, puerco, cochino, cochinillo, cochinita, lechon, lechona, chancho, marrano, gorrino, pernil,
+      jabali, carnitas, al pastor, porc, cochon, cochonnaille, porcelet, sanglier, echine, maiale, maialino, suino,
+      cinghiale, porcetto, porceddu, arista, schwein, schweine, schweins, spanferkel, ferkel, kassler, kasseler, eisbein,
+      haxe, haxn, schaufele, krustenbraten, porco, leitao, javali, porcao, varken, varkens, varkenshaas, varkensvlees,
+      procureur, babi, baboy, liempo, buta, butaniku, tonkatsu, tontoro, kakuni, chashu, char siu, char siew, cha siu,
+      xa xiu, siu yuk, heo, thit nuong, moo, muu, dwaeji, jeyuk, samgyeopsal, samgyupsal, bossam, jokbal, donkatsu, donkasu,
+      猪, 豚, ぶた, ブタ, ポーク, とんかつ, トンカツ, 叉烧, チャーシュー, 五花, 排骨, 回锅肉, 红烧肉, 东坡肉, 扣肉, 咕噜肉, 咕咾肉, 锅包肉, 卤肉,
+      烧肉饭, 蹄膀, 肘子, 元蹄, 肥肠, 大肠, 角煮, 狮子头, 肉燥, 梅花肉, 松阪肉`,
+  },
+  {
+    key: 'pork',
+    like: 'bacon',
+    words: `bacon, blt, pancetta, guanciale, lardon, lardo, speck, rasher, fatback, streaky, ventreche, tocino, tocineta, panceta,
+      beicon, torrezno, toucinho, spek, spekjes, ontbijtspek, katenspek, crackling, chicharron, torresmo, scratchings, ciccioli,
+      培根, 烟肉, 腊肉, 咸肉, ベーコン`,
+  },
+  {
+    key: 'pork',
+    like: 'ham',
+    words: `ham, prosciutto, proscuitto, jamon, jambon, jambonneau, schinken, presunto, fiambre, lacon, beenham, achterham,
+      parmaham, serranoham, culatello, coppa, capicola, capocollo, capicollo, gabagool, lonza, tasso, spam, scrapple, livermush,
+      火腿, 午餐肉, ハム, スパム`,
+  },
+  {
+    key: 'pork',
+    like: 'salami',
+    words: `salami, salame, salamino, salumi, pepperoni, soppressata, sopressata, soppressa, finocchiona, spianata, ventricina,
+      mortadella, mortadela, nduja, saucisson, rosette, salchichon, fuet, sobrasada, embutido, enchido, charcuterie,
+      charcuteria, affettati, bologna, salpicao, paio, calabresa, leberkase, leberkas, mett, サラミ, ペパロニ, 萨拉米`,
+  },
+  {
+    key: 'pork',
+    like: 'sausage',
+    words: `sausage, chorizo, chourico, andouille, andouillette, kielbasa, bratwurst, brats, wurst, wurstchen, wurstel, banger,
+      chipolata, linguica, longaniza, longganisa, chistorra, butifarra, morcilla, morcela, farinheira, salchicha, salsicha,
+      salsiccia, salsicce, luganega, cotechino, zampone, saucisse, boudin, morteau, rookworst, braadworst, worstje, saucijs,
+      saucijzen, loukaniko, lap cheong, lap xuong, black pudding, white pudding, hot link, 香肠, 腊肠, ソーセージ, ウインナー`,
+  },
+  {
+    key: 'pork',
+    words: `lard, manteca de cerdo, strutto, saindoux, schmalz, banha, reuzel, tonkotsu, carbonara, amatriciana, matriciana,
+      gricia, trotter, hock, chitterlings, chitlins, baby back, spare rib, st louis rib, 猪油, とんこつ, ラード`,
+  },
+  {
+    key: 'pork',
+    unsure: true,
+    words: `meat lover, meat feast, all meat, mixed meat, meaty, cold cuts, cured meat, deli meat, mixed grill, rillettes, terrine,
+      gelatin, gelatine, manteca, hawaiian, hawaii, hawaiana, cubano, worst, frikandel, secreto, presa, pluma, lomo, lombo, lombinho,
+      肉末, 肉丝, 肉片, 肉碎, 肉丸, 肉饼, 鲜肉, 炒肉, 肉松, 里脊, 腰花, ひき肉, 挽肉, ホルモン, ロース`,
+  },
+  {
+    key: 'seafood',
+    like: 'whiteFish',
+    words: `fish, whitefish, catfish, monkfish, swordfish, redfish, rockfish, bluefish, blackfish, kingfish, sablefish, tilefish,
+      cod, scrod, haddock, hake, halibut, pollock, pollack, coley, plaice, flounder, fluke, sole, turbot, brill, skate, bass, seabass,
+      branzino, branzini, bronzino, bream, dorade, daurade, dorada, dourada, orata, snapper, grouper, mahi, wahoo, ono, opah, cobia,
+      barramundi, tilapia, basa, swai, pangasius, walleye, pickerel, perch, pike, zander, carp, whiting, pompano, pomfret, mullet,
+      gurnard, john dory, hoki, roughy, sturgeon, shark, marlin, corvina, porgy, croaker, smelt, whitebait, lingcod, sanddab,
+      hilsa, ilish, rohu, surmai, machli, machhi, macher, meen, ikan, isda, bangus, samak, balik, levrek, lavraki, tsipoura, pla,
+      pescado, pescadito, pescaito, pez, merluza, bacalao, lubina, rodaballo, lenguado, mero, rape, huachinango, mojarra, robalo,
+      besugo, cazon, poisson, cabillaud, morue, merlu, lotte, loup de mer, lieu noir, eglefin, fletan, rouget, sandre, brochet, raie,
+      espadon, pesce, pesci, merluzzo, baccala, stoccafisso, spigola, sogliola, rombo, cernia, triglia, spada, fisch, kabeljau,
+      dorsch, scholle, seelachs, barsch, karpfen, hecht, heilbutt, seezunge, seeteufel, steinbutt, peixe, bacalhau, pescada,
+      tamboril, linguado, garoupa, vis, kabeljauw, kibbeling, lekkerbek, zeebaars, zeetong, sliptong, schol, snoekbaars, sakana,
+      hirame, madai, suzuki, gindara, shiromi, catch of the day, 鱼, 鲈, 鳕, 鲷, 鲽, 鲤, 鲫, 鲶, 鲳, 石斑, 平目, さかな, フィッシュ, ヒラメ, ほっけ`,
+  },
+  {
+    key: 'seafood',
+    like: 'salmon',
+    words: `salmon, lox, gravlax, gravadlax, sockeye, coho, chinook, trout, steelhead, arctic char, mackerel, herring, kipper, sardine,
+      pilchard, sprat, eel, trucha, caballa, sardina, anguila, saumon, truite, maquereau, hareng, anguille, salmone, trota, sgombro,
+      sarde, anguilla, lachs, forelle, saibling, makrele, hering, matjes, aal, salmao, truta, sardinha, cavala, carapau, zalm,
+      forel, makreel, haring, paling, unagi, anago, saba, sanma, iwashi, shishamo, ca hoi,
+      鲑, 鳟, 鲭, 鳗, 鳝, 鰯, 鯵, 穴子, サーモン, さば, サバ, うなぎ, ウナギ, あじ, アジフライ, しゃけ, さんま, ししゃも, しらす`,
+  },
+  {
+    key: 'seafood',
+    like: 'tuna',
+    words: `tuna, ahi, albacore, bluefin, yellowfin, bigeye, yellowtail, amberjack, hamachi, kampachi, kanpachi, hiramasa, maguro, toro,
+      otoro, chutoro, akami, tekka, katsuo, escolar, sashimi, atun, ventresca, mojama, thon, tonno, ricciola, thunfisch, atum, tonijn,
+      鮪, 鲔, 鰤, 鰹, 刺身, まぐろ, マグロ, ツナ, はまち, ハマチ, ぶり, かつお, カツオ, 中トロ, 大トロ, ネギトロ`,
+  },
+  {
+    key: 'seafood',
+    like: 'shrimp',
+    words: `shrimp, prawn, scampi, langoustine, crawfish, crayfish, crawdad, camaron, camarones, gamba, langostino, cigala, carabinero,
+      crevette, ecrevisse, gamberi, gambero, gamberetti, gamberoni, mazzancolle, garnele, garnelen, krabben, camarao, camaroes,
+      garnaal, garnalen, ebi, amaebi, goong, koong, udang, hipon, jhinga, jheenga, chingri, saeu, garides, karides,
+      虾, 海老, えび, エビ, シュリンプ`,
+  },
+  {
+    key: 'seafood',
+    like: 'crab',
+    words: `crab, crabmeat, krab, lobster, dungeness, surimi, kani, kanikama, cangrejo, jaiba, centollo, txangurro, langosta, bogavante,
+      crabe, tourteau, homard, langouste, granchio, aragosta, astice, krebs, hummer, caranguejo, sapateira, lagosta, kreeft, cua,
+      蟹, カニ, ロブスター`,
+  },
+  {
+    key: 'seafood',
+    like: 'seafood',
+    words: `seafood, shellfish, crustacean, mollusc, mollusk, marisco, mariscada, crustaceo, molusco, frutos del mar, frutos do mar,
+      del mar, fruits de mer, de la mer, crustace, mollusque, coquillage, frutti di mare, di mare, scoglio, pescatora, pescatore,
+      crostacei, molluschi, meeresfruchte, krebstiere, weichtiere, zeevruchten, schaaldieren, schelpdieren, weekdieren, haemul,
+      talay, hai san, kaisen, fisherman, surf and turf, surf,
+      squid, calamari, calamar, calamares, calamaretti, cuttlefish, octopus, pulpo, chipiron, chipirones, sepia, puntillita, rabas,
+      poulpe, encornet, seiche, polpo, polipo, moscardini, seppia, seppie, totani, tintenfisch, oktopus, polvo, lula, inktvis, tako,
+      ika, ojingeo, nakji, sotong, htapodi, kalamari,
+      海鲜, 海产, 海参, 海蜇, 鱿, 乌贼, 花枝, 蛸, シーフード, イカ, タコ焼, たこ焼, たこわさ`,
+  },
+  {
+    key: 'seafood',
+    like: 'clam',
+    words: `clam, mussel, oyster, scallop, cockle, whelk, winkle, conch, abalone, geoduck, quahog, littleneck, cherrystone, scungilli,
+      almeja, mejillon, mejillones, ostra, ostion, ostiones, vieira, zamburina, berberecho, navaja, percebe, moule, huitre, palourde,
+      saint jacques, st jacques, petoncle, bulot, vongole, cozze, ostriche, ostrica, capesante, muschel, muscheln, auster, austern,
+      ameijoa, mexilhao, mexilhoes, mossel, mosselen, oester, coquille, hotate, asari,
+      蛤, 蚝, 蛎, 蚬, 蛏, 蚵, 鲍, 扇贝, 干贝, 带子, 青口, 瑶柱, 帆立, 貝柱, ホタテ, ほたて, あさり, アサリ, カキフライ, しじみ`,
+  },
+  {
+    key: 'seafood',
+    like: 'anchovy',
+    words: `anchovy, anchoa, boqueron, boquerones, anchois, acciuga, acciughe, alici, sardelle, sardellen, anchova, ansjovis,
+      caviar, kaviar, caviale, roe, tobiko, masago, ikura, mentaiko, tarama, taramasalata, bottarga, uni, urchin, bonito, katsuobushi,
+      明太, いくら, イクラ, たらこ, うに, ウニ, 海胆, アンチョビ`,
+  },
+  {
+    key: 'seafood',
+    words: `dashi, nam pla, nuoc mam, nuoc cham, belacan, terasi, bagoong, xo, garum, colatura, tonnato, puttanesca, bagna cauda,
+      worcestershire, nicoise, 出汁, だし`,
+  },
+  {
+    key: 'seafood',
+    unsure: true,
+    words:
+      'caesar, cesar, ceasar, escargot, snail, caracol, ocean, neptune, captain, marinera, mariniere, crudo, 三鲜, 螺',
+  },
+  {
+    key: 'dairy',
+    like: 'cheese',
+    words: `cheese, cheesy, cheddar, mozzarella, mozz, parmesan, parm, parmigiano, parmigiana, reggiano, grana, padano, pecorino, romano,
+      asiago, provolone, provola, scamorza, caciocavallo, cacio, taleggio, fontina, stracchino, stracciatella, burrata, bufala,
+      bocconcini, fior di latte, ricotta, mascarpone, gorgonzola, dolcelatte, robiola, roquefort, stilton, brie, camembert, comte,
+      gruyere, emmental, emmentaler, raclette, reblochon, morbier, cantal, beaufort, munster, muenster, epoisses, boursin, chevre,
+      gouda, edam, havarti, jarlsberg, colby, pepper jack, monterey jack, wensleydale, feta, halloumi, haloumi, kasseri, graviera,
+      kefalotyri, manouri, mizithra, saganaki, akkawi, paneer, manchego, idiazabal, cabrales, cotija, panela, queso, quesillo, requeson,
+      fromage, formaggio, formaggi, kase, kaese, queijo, catupiry, requeijao, mussarela, kaas, peynir, fondue, fonduta, rarebit,
+      芝士, 奶酪, 起司, 乳酪, チーズ, モッツァレラ`,
+  },
+  {
+    key: 'dairy',
+    words: `dairy, milk, milky, buttermilk, cream, creamed, creme, crema, butter, buttered, buttery, buttercream, butterscotch, ghee,
+      yogurt, yoghurt, yogourt, yoghourt, kefir, labneh, labne, whey, casein, lactose, custard, gelato, ganache, chantilly, alfredo,
+      bechamel, mornay, hollandaise, bearnaise, tzatziki, raita, lassi, dahi, malai, makhani, khoya, rabri, kulfi, ayran, skyr, quark,
+      latte, cappuccino, milkshake, gratin, gratinado, gratinada, gratine, gratinee, gratiniert, uberbacken, a la mode,
+      leche, lacteo, nata, mantequilla, yogur, cajeta, helado, lait, laitier, beurre, yaourt, panna, burro, latticini,
+      milch, sahne, rahm, schmand, obers, joghurt, topfen, leite, manteiga, iogurte, melk, slagroom, roomsaus, zure room, roomboter, boter,
+      奶, 牛乳, 炼乳, 乳制品, 黄油, ミルク, クリーム, バター, ヨーグルト`,
+  },
+  {
+    key: 'dairy',
+    unsure: true,
+    words:
+      'creamy, cremoso, cremosa, cremeux, cremig, romig, curd, melt, loaded, smothered, tikka, tandoori, caramel, toffee, fudge, brioche, bisque, chowder',
+  },
+  {
+    key: 'nuts',
+    like: 'nuts',
+    words: `nut, peanut, groundnut, almond, walnut, pecan, cashew, pistachio, hazelnut, filbert, cobnut, macadamia, pinenut, pignoli,
+      marcona, nuez, nueces, cacahuate, cacahuete, mani, almendra, avellana, pistacho, pinon, pinones, anacardo, maranon, pacana,
+      frutos secos, frutos de cascara, noix, noisette, amande, cajou, pistache, pignon, arachide, fruits a coque, noci, noce, nocciola,
+      nocciole, mandorla, mandorle, pistacchio, pistacchi, pinoli, anacardi, arachidi, frutta a guscio, frutta secca, nuss, nusse,
+      nuesse, erdnuss, walnuss, haselnuss, mandel, mandeln, pistazie, pistazien, pinienkerne, schalenfruchte, noz, nozes, amendoim,
+      amendoa, avela, caju, castanha, pinhao, pinhoes, noot, noten, pinda, walnoot, walnoten, hazelnoot, amandel, pijnboompit,
+      pijnboompitten, kaju, badam, badami, pista, kacang, dau phong, fistik, ceviz,
+      花生, 腰果, 杏仁, 核桃, 胡桃, 合桃, 松仁, 松子, 榛, 开心果, 坚果, 果仁, ナッツ, アーモンド, くるみ, クルミ, ピスタチオ, カシュー`,
+  },
+  {
+    key: 'nuts',
+    words: `nutty, praline, pralin, marzipan, mazapan, frangipane, nougat, turron, torrone, gianduja, gianduia, nutella, amaretti,
+      amaretto, frangelico, orgeat, almondine, amandine, macaron, baklava, pesto, satay, sate, romesco, dukkah, muhammara, pb, pbj,
+      snickers, reeses, ferrero, rocher, bueno, pacoca, kung pao, kung po, gong bao, 宫保, 沙爹`,
+  },
+  {
+    key: 'nuts',
+    unsure: true,
+    words:
+      'chestnut, castana, marron, castagne, maronen, brittle, granola, muesli, trail mix, korma, shahi, pasanda, mughlai, navratan, mole, pipian, picada, tarator, 栗',
+  },
+];
