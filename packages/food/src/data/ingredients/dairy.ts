@@ -2,7 +2,7 @@ import type { IngredientTable } from '../../schema';
 
 // prettier-ignore
 export const DAIRY: IngredientTable = {
-  milk: { name: 'milk', role: 'liquid', grams: 120, fdcId: 171265, per100g: [61, 3.15, 4.8, 3.25], contains: ['dairy'], aliases: 'whole milk, steamed milk, dairy, lactose, leche, lait, milch, vollmilch, leite, melk, doodh, susu, al latte, di latte, 奶, 牛奶, 鲜奶, 鮮奶, 牛乳, ミルク' },
+  milk: { name: 'milk', role: 'liquid', grams: 120, fdcId: 171265, per100g: [61, 3.15, 4.8, 3.25], contains: ['dairy'], aliases: 'whole milk, steamed milk, dairy, lactose, leche, lait, milch, vollmilch, leite, melk, doodh, susu, al latte, di latte, 奶, 牛奶, 鲜奶, 鮮奶, 牛乳, ミルク, sheep milk, goat milk, ovaltine, horlicks' },
   skimMilk: { name: 'skim milk', role: 'liquid', grams: 120, fdcId: 171269, per100g: [34, 3.37, 4.96, 0.08], contains: ['dairy'], aliases: 'skimmed milk, nonfat milk, low fat milk, semi skimmed milk, lactose free milk, leche desnatada, lait écrémé, magermilch' },
   buttermilk: { name: 'buttermilk', role: 'liquid', grams: 30, fdcId: 170874, per100g: [40, 3.31, 4.79, 1.07], contains: ['dairy'], aliases: 'kefir, babeurre, buttermilch, karnemelk, latticello' },
   cream: { name: 'cream', role: 'sauce', grams: 40, fdcId: 170859, per100g: [340, 2.84, 2.84, 36.1], contains: ['dairy'], aliases: 'heavy cream, double cream, clotted cream, creamed, nata, natas, crème, panna, sahne, rahm, obers, creme de leite, kookroom, malai, kaymak, ashta, 奶油, 忌廉, クリーム, 生クリーム' },

@@ -13,7 +13,7 @@ export const PULSES: IngredientTable = {
   refriedBeans: { name: 'refried beans', role: 'side', grams: 140, of: { pintoBeans: 80, water: 13, oil: 7 }, mayContain: { pork: 'often made with lard' }, aliases: 'frijoles refritos, refritos' },
   bakedBeans: { name: 'baked beans', role: 'side', grams: 130, fdcId: 175182, per100g: [94, 4.75, 21.1, 0.37], mayContain: { pork: 'often made with bacon' }, aliases: 'bbq beans' },
   chickpeas: { name: 'chickpeas', role: 'protein', grams: 120, fdcId: 173799, per100g: [164, 8.86, 27.4, 2.59], aliases: 'garbanzo, garbanzo beans, pois chiches, ceci, kichererbsen, grão de bico, kikkererwten, chana, channa, 鹰嘴豆, ひよこ豆' },
-  lentils: { name: 'lentils', role: 'protein', grams: 140, fdcId: 175254, per100g: [114, 9.02, 19.5, 0.38], aliases: 'lentejas, lentilles, lenticchie, linsen, lentilhas, linzen, masoor, 扁豆, レンズ豆' },
+  lentils: { name: 'lentils', role: 'protein', grams: 140, fdcId: 175254, per100g: [114, 9.02, 19.5, 0.38], aliases: 'lentejas, lentilles, lenticchie, linsen, lentilhas, linzen, masoor, 扁豆, レンズ豆, beluga lentils' },
   splitPeas: { name: 'split peas', role: 'protein', grams: 140, fdcId: 175257, per100g: [116, 8.34, 20.5, 0.39], aliases: 'pois cassés, spliterwten, toor' },
   mungBeans: { name: 'mung beans', role: 'protein', grams: 120, fdcId: 175255, per100g: [105, 7.02, 19.2, 0.38], aliases: 'moong, 绿豆, 綠豆' },
   redBeanPaste: { name: 'red bean paste', role: 'sweet', grams: 45, fdcId: 173729, per100g: [237, 3.8, 55, 0.03], aliases: 'adzuki, azuki, anko, 豆沙, 红豆, 紅豆, あんこ, 小豆' },

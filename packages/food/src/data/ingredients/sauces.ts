@@ -51,7 +51,7 @@ export const SAUCES: IngredientTable = {
   gochujang: { name: 'gochujang', role: 'sauce', grams: 20, of: { miso: 5, syrup: 4, paprika: 1 }, aliases: 'コチュジャン' },
   doubanjiang: { name: 'doubanjiang', role: 'seasoning', grams: 15, of: { miso: 6, chili: 4 }, aliases: 'chili bean paste, chilli bean paste, toban djan, 豆瓣酱, 豆瓣醬, 豆板醤' },
   sambal: { name: 'sambal', role: 'sauce', grams: 20, of: { chili: 60, shallot: 18, oil: 14, sugar: 8 }, mayContain: { seafood: 'often made with shrimp paste' }, aliases: 'sambal oelek, nam prik, nam prik pao, chili jam, chilli jam, サンバル' },
-  shrimpPaste: { name: 'shrimp paste', role: 'seasoning', grams: 5, of: { shrimp: 7, salt: 3 }, contains: ['seafood'], aliases: 'belacan, belachan, terasi, trassi, kapi, bagoong, mam tom, mam ruoc, saeujeot, 虾酱, 蝦醬' },
+  shrimpPaste: { name: 'shrimp paste', role: 'seasoning', grams: 5, of: { shrimp: 7, salt: 3 }, contains: ['seafood'], aliases: 'belacan, belachan, terasi, trassi, kapi, bagoong, mam tom, mam ruoc, saeujeot, 虾酱, 蝦醬, jeotgal' },
   curryPaste: { name: 'curry paste', role: 'seasoning', grams: 25, of: { chili: 35, shallot: 25, garlic: 15, lemongrass: 15, oil: 6, shrimpPaste: 4 }, contains: ['seafood'], aliases: 'red curry paste, green curry paste, thai curry paste' },
   currySauce: { name: 'curry sauce', role: 'sauce', grams: 150, of: { onion: 32, cannedTomato: 34, water: 22, oil: 9, curryPowder: 3 }, mayContain: { dairy: 'often made with ghee, cream or yogurt', nuts: 'often thickened with cashews' }, aliases: 'curry gravy, masala sauce, masala gravy, salsa de curry, sauce curry, kerriesaus, 咖喱汁' },
   wasabi: { name: 'wasabi', role: 'seasoning', grams: 4, fdcId: 171831, per100g: [292, 2.23, 46.1, 10.9], aliases: 'わさび, ワサビ, 山葵, 芥末' },
