@@ -1,5 +1,6 @@
 import { open } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 import { findExclusions, isFood, scoreFit, type Dish } from '@menu-calories/core';
 import { estimateDish, type MenuItemText } from '@menu-calories/food';
 import { z } from 'zod';
@@ -14,7 +15,8 @@ const SHAPE = 'Each line must be one JSON object, such as {"name": "Pad thai"}.'
 
 const textSchema = z
   .string({ error: 'must be text' })
-  .max(MAX_TEXT_LENGTH, `must be at most ${MAX_TEXT_LENGTH} characters`);
+  .max(MAX_TEXT_LENGTH, `must be at most ${MAX_TEXT_LENGTH} characters`)
+  .overwrite(stripVTControlCharacters);
 const optionalTextSchema = textSchema.nullish().transform((text) => text?.trim() || undefined);
 const itemSchema = z.object({
   name: textSchema.trim().min(1, 'must not be empty'),
@@ -55,14 +57,16 @@ export async function estimate(file: string, options: CommandOptions): Promise<v
   const input = file === '-' ? process.stdin : (await open(file)).createReadStream();
   const unknownFields = new Set<string>();
   let line = 0;
+  let inputs = 0;
   let estimated = false;
 
   for await (const rawText of createInterface({ input, crlfDelay: Infinity })) {
     line += 1;
     const text = rawText.trim();
     if (!text) continue;
+    inputs += 1;
     try {
-      const dish = toDish(parseItem(text, unknownFields), String(line), diner);
+      const dish = toDish(parseItem(text, unknownFields), String(inputs), diner);
       await (options.json ? printJson(dish) : printLines([...describeDish(dish), '']));
       estimated = true;
     } catch (error) {
@@ -72,5 +76,6 @@ export async function estimate(file: string, options: CommandOptions): Promise<v
       if (options.json) await printJson({ line, ...error.failure });
     }
   }
+  if (inputs === 0) report('The input is empty.');
   if (estimated && !options.json) await printLines(STATEMENT_LINES);
 }

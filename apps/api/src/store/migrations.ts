@@ -2,7 +2,7 @@ import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import type { Database } from './tables';
 
 /** Run in the order of their names. Add to this list, and never change an entry that has been released. */
-const MIGRATIONS: Record<string, Migration> = {
+export const MIGRATIONS: Record<string, Migration> = {
   '001_quota': {
     async up({ schema }: Kysely<unknown>) {
       await schema

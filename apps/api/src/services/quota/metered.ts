@@ -4,7 +4,7 @@ import type { Findings } from '../findings';
 import { Refusal } from '../refusal';
 import { charge, release, renew, reserve, type AnalysisKey, type Reservation } from './reservations';
 
-const POLL_MS = 250;
+const POLL_MS = { first: 100, longest: 1000 };
 const HEARTBEAT_MS = 2000;
 
 type Work = (signal: AbortSignal) => Promise<Findings>;
@@ -35,11 +35,11 @@ async function runReserved(db: Database, reservation: Reservation, work: Work, s
  * one that is running is waited for. They meet in the database, so it does not matter which replica has which.
  */
 export async function runMetered(db: Database, key: AnalysisKey, work: Work, signal: AbortSignal): Promise<Findings> {
-  for (;;) {
+  for (let pause = POLL_MS.first; ; pause = Math.min(2 * pause, POLL_MS.longest)) {
     signal.throwIfAborted();
     const claim = await reserve(db, key, Date.now());
     if (claim.kind === 'replay') return claim.findings;
     if (claim.kind === 'reserved') return runReserved(db, claim.reservation, work, signal);
-    await sleep(POLL_MS);
+    await sleep(pause);
   }
 }
