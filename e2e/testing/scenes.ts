@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { DAILY_SCENES } from './dailyScenes';
+import sharp from 'sharp';
 import type { Diner, Start } from './diner';
 import { dish, drink, longMenu, meal, MENU } from './dishes';
 import type { FakeServer } from './fakeServer';
@@ -32,6 +33,14 @@ const LONG_NAMES = [
   dish('Rindfleischetikettierungsschnitzelüberraschungsteller', 780, 44),
   dish('招牌红烧牛肉面配时令蔬菜和卤蛋', 720, 35),
 ];
+
+function drawPlate() {
+  const shapes = `<rect width="900" height="600" fill="#B98A5E"/><circle cx="450" cy="300" r="250" fill="#FFFDF8"/>
+    <ellipse cx="370" cy="300" rx="125" ry="160" fill="#EFE6D0"/><ellipse cx="520" cy="300" rx="130" ry="165" fill="#D9822B"/>`;
+  return sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="900" height="600">${shapes}</svg>`))
+    .jpeg()
+    .toBuffer();
+}
 
 const scan = (diner: Diner) => diner.scanMenu(DEMO_PICTURE);
 const scanThen =
@@ -146,7 +155,7 @@ export const RESULT_SCENES: Record<string, Scene> = {
     shows: '200 items',
   }),
   'result-reopened': result({
-    reach: scanThen('Log', 'Log again', 'Log', 'Back', /^Your last menu/),
+    reach: scanThen('Log', 'Log', 'Back', /^Your last menu/),
     shows: 'Ranked again',
   }),
   'dish-excluded': result({
@@ -174,10 +183,19 @@ export const RESULT_SCENES: Record<string, Scene> = {
   meal: result({
     start: { exclusions: ['nuts'] },
     answer: { meal: PLATE },
-    reach: (diner) => diner.photoMeal(DEMO_PICTURE),
+    reach: async (diner) => diner.photoMeal(await drawPlate()),
     shows: 'Not this?',
     thorough: true,
   }),
+  'meal-not-this': {
+    start: { exclusions: ['dairy'] },
+    answer: { meal: PLATE },
+    async reach(diner) {
+      await diner.photoMeal(await drawPlate());
+      await diner.tap('Not this?');
+    },
+    shows: 'What is it?',
+  },
   'how-estimates-work': { reach: scanThen(/How estimates work$/), shows: 'The method', thorough: true },
 };
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { CORNER, SPACE, themedStyles } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Stack } from './Layout';
+import { Row, Stack } from './Layout';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -22,19 +22,21 @@ export function EstimateStatement({ allergens }: Props): ReactElement {
       style={[styles.panel, allergens && styles.warning]}
       onPress={() => navigation.navigate('HowEstimatesWork')}
     >
-      <Icon name={allergens ? 'warning' : 'sparks'} size={18} color={color} />
+      <Icon name={allergens ? 'warning' : 'sparks'} size={16} color={color} />
       <Stack fill>
         {allergens && (
           <AppText variant="caption" color={color}>
             {STATEMENTS.allergens}
           </AppText>
         )}
-        <AppText variant="caption" color={color}>
-          {STATEMENTS.estimate}
-        </AppText>
-        <AppText variant="caption" color={color} style={styles.link}>
-          How estimates work
-        </AppText>
+        <Row wrap style={styles.lines}>
+          <AppText variant="note" color={color}>
+            {STATEMENTS.estimate}
+          </AppText>
+          <AppText variant="note" color={color} style={styles.link}>
+            How estimates work
+          </AppText>
+        </Row>
       </Stack>
     </Touchable>
   );
@@ -44,12 +46,13 @@ const useStyles = themedStyles((palette) => ({
   panel: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
+    gap: 6,
+    paddingHorizontal: 10,
     paddingVertical: SPACE.sm,
     borderRadius: CORNER.small,
     backgroundColor: palette.well,
   },
-  warning: { backgroundColor: palette.warningWash, borderWidth: 1, borderColor: palette.yellow },
+  warning: { backgroundColor: palette.warningWash },
+  lines: { rowGap: 0, columnGap: SPACE.xs },
   link: { textDecorationLine: 'underline' },
 }));

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Stack } from './Layout';
 
@@ -11,7 +12,7 @@ interface Props {
 
 export function Headline({ title, eyebrow, text }: Props): ReactElement {
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.headline}>
       {eyebrow !== undefined && <AppText variant="eyebrow">{eyebrow}</AppText>}
       <AppText variant="title" role="heading">
         {title}
@@ -20,3 +21,5 @@ export function Headline({ title, eyebrow, text }: Props): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ headline: { maxWidth: '100%' } });

@@ -29,15 +29,17 @@ export function Row({ gap = 'sm', wrap, top, spread, style, ...rest }: RowProps)
 export function Columns({
   gap = 'md',
   children,
-}: Pick<StackProps, 'gap'> & { children: ReactElement[] }): ReactElement {
+}: Pick<StackProps, 'gap'> & { children: (ReactElement | false)[] }): ReactElement {
   const stacked = useStackedLayout();
   return (
     <Stack gap={gap} style={!stacked && styles.columns}>
-      {children.map((child, index) => (
-        <Stack key={child.key ?? index} fill={!stacked}>
-          {child}
-        </Stack>
-      ))}
+      {children
+        .filter((child) => !!child)
+        .map((child, index) => (
+          <Stack key={child.key ?? index} fill={!stacked}>
+            {child}
+          </Stack>
+        ))}
     </Stack>
   );
 }

@@ -14,14 +14,14 @@ interface Props {
 
 export function Ring({ share, size, color, children }: Props): ReactElement {
   const palette = usePalette();
-  const strokeWidth = Math.max(6, size * 0.09);
+  const strokeWidth = Math.max(6, size * 0.085);
   const circle = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, strokeWidth, fill: 'none' };
   const length = 2 * Math.PI * circle.r;
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={styles.arc}>
         <Svg width={size} height={size}>
-          <Circle {...circle} stroke={palette.hairline} />
+          <Circle {...circle} stroke={palette[color]} strokeOpacity={0.24} />
           {share > 0 && (
             <Circle
               {...circle}

@@ -28,3 +28,4 @@ export * from './ToggleRow';
 export * from './Touchable';
 export * from './LogEntryRow';
 export * from './Bar';
+export * from './Photo';

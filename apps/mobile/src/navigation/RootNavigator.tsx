@@ -16,6 +16,8 @@ import { MakeItFitScreen } from '../screens/MakeItFitScreen';
 import { MealResultScreen } from '../screens/MealResultScreen';
 import { MenuResultScreen } from '../screens/MenuResultScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { RecipeDetailScreen } from '../screens/recipes/RecipeDetailScreen';
+import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 import { SeeOnMenuScreen } from '../screens/SeeOnMenuScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/TodayScreen';
@@ -31,6 +33,7 @@ function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Recipes" component={RecipesScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
@@ -55,6 +58,7 @@ export function RootNavigator(): ReactElement {
             <Root.Screen name="SeeOnMenu" component={SeeOnMenuScreen} />
             <Root.Screen name="MealResult" component={MealResultScreen} />
             <Root.Screen name="HowEstimatesWork" component={HowEstimatesWorkScreen} />
+            <Root.Screen name="RecipeDetail" component={RecipeDetailScreen} />
             <Root.Screen name="DayLog" component={DayLogScreen} />
             <Root.Screen name="LogEntryEdit" component={LogEntryEditScreen} />
             <Root.Screen name="QuickAdd" component={QuickAddScreen} />

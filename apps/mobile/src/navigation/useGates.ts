@@ -1,6 +1,6 @@
 import { PLUS_ANALYSES_PER_MONTH, type AnalysisKind } from '@menu-calories/core';
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { showToast } from '../components';
 import { askForConsent, NO_CONSENT_MESSAGE } from '../screens/capture/consent';
 import { checkGates, useEntitlement } from '../state';

@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { AppText, Button, Card, Headline, IconLine, Pill, Row, Screen, showToast } from '../components';
+import { AppText, Button, Card, Headline, IconLine, Pill, Row, Screen, showToast, Photo } from '../components';
 import type { ScreenProps } from '../navigation/routes';
 import { describePlusUsedUp } from '../navigation/useGates';
 import { cancelAnalysis, runAnalysis, useAnalysis, useEntitlement, usePageUri, type Outcome } from '../state';
@@ -44,18 +43,16 @@ export function AnalyzingScreen({ navigation, route }: ScreenProps<'Analyzing'>)
   });
 
   useEffect(() => {
-    let waiting = true;
+    let left = false;
     void runAnalysis(analysisId).then((outcome) => {
-      if (!waiting) return;
-      waiting = false;
-      void onOutcome(outcome);
+      if (!left) void onOutcome(outcome);
+      else if (outcome.status === 'done') showToast('It had just finished. The result is in History.');
+      else showToast('Cancelled. No analysis was used, and you can retry from History.');
     });
     // Cancel, the back button and the back gesture all end here, so nobody pays for a result that they left.
     return navigation.addListener('beforeRemove', () => {
-      if (!waiting) return;
-      waiting = false;
-      void cancelAnalysis(analysisId);
-      showToast('Cancelled. No analysis was used, and you can retry from History.');
+      left = true;
+      cancelAnalysis(analysisId);
     });
   }, [analysisId, attempt, navigation]);
 
@@ -88,7 +85,7 @@ export function AnalyzingScreen({ navigation, route }: ScreenProps<'Analyzing'>)
     <Screen title={kind === 'menu' ? 'Menu scan' : 'Meal photo'} footer={<Button {...actions[next]} />}>
       <Headline title={title} text={text} />
       <Pill tone="plain" icon="sparks" label="No analysis was used" />
-      <Image source={uri} contentFit="contain" accessibilityLabel="Your picture" style={styles.photo} />
+      <Photo source={uri} contentFit="contain" accessibilityLabel="Your picture" style={styles.photo} />
       {tips.length > 0 && (
         <Card>
           {tips.map(([icon, tip]) => (

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { AppText, Button, Notice, Screen, showToast } from '../components';
 import type { ScreenProps } from '../navigation/routes';
@@ -15,6 +16,9 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const [addingPage, setAddingPage] = useState(false);
   const [sending, setSending] = useState(false);
   const reviewing = pages.length > 0 && !addingPage;
+
+  // Going back from a further page returns to the pages so far, rather than losing them.
+  usePreventRemove(addingPage, () => setAddingPage(false));
 
   async function take(source: Promise<string[]>): Promise<void> {
     if (await add(source)) setAddingPage(false);
@@ -43,7 +47,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   return (
     <Screen
       title={addingPage ? `Page ${pages.length + 1}` : kind === 'menu' ? 'Scan a menu' : 'Photo a meal'}
-      onBack={addingPage ? () => setAddingPage(false) : undefined}
+
       footer={
         reviewing && (
           <>

@@ -1,5 +1,4 @@
 import { findExclusions, scaleRanges } from '@menu-calories/core';
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import {
   AppText,
@@ -13,6 +12,7 @@ import {
   Screen,
   Stack,
   StatRow,
+  Photo,
 } from '../components';
 import type { ScreenProps } from '../navigation/routes';
 import { saveResult, usePageUri, useProfile, useResult } from '../state';
@@ -21,6 +21,7 @@ import { formatMacros, formatPortion, formatRange } from '../utils/format';
 import { logEstimate } from '../utils/logWithUndo';
 import { mealContents, nameMeal, swapMainItem } from '../utils/meal';
 import { PortionSlider } from './meal/PortionSlider';
+import { RunnersUp } from './meal/RunnersUp';
 import { ConfidenceNote } from './result/ConfidenceNote';
 import { ResultPlaceholder } from './result/ResultPlaceholder';
 
@@ -48,8 +49,19 @@ export function MealResultScreen({ navigation, route }: ScreenProps<'MealResult'
 
   return (
     <Screen title={TITLE} footer={<Button icon="plus" label="Log" onPress={log} />}>
-      <Image source={uri} accessibilityLabel="Your meal" style={styles.photo} />
-      <Headline eyebrow="This looks like" title={name} />
+      <Photo source={uri} accessibilityLabel="Your meal" style={styles.photo} />
+      <Stack>
+        <Row spread wrap>
+          <AppText variant="eyebrow">This looks like</AppText>
+          {meal.alternatives.length > 0 && (
+            <RunnersUp
+              meal={meal}
+              onChoose={(dish) => saveResult(analysisId, { ...result, meal: swapMainItem(meal, dish) })}
+            />
+          )}
+        </Row>
+        <Headline title={name} />
+      </Stack>
       <ExclusionLines food={contents} exclusions={exclusions} source="photo" />
       <EstimateStatement allergens={findExclusions(contents, exclusions).length > 0} />
       <Card>
@@ -77,31 +89,10 @@ export function MealResultScreen({ navigation, route }: ScreenProps<'MealResult'
           ))}
         </Card>
       )}
-      {meal.alternatives.length > 0 && (
-        <Stack gap="sm">
-          <AppText variant="strong" role="heading">
-            Not this?
-          </AppText>
-          <AppText variant="small">{`Choose what fits better than ${meal.items[0].name}. It uses no analysis.`}</AppText>
-          <Row wrap>
-            {meal.alternatives.map((dish) => (
-              <Button
-                key={dish.id}
-                compact
-                variant="secondary"
-                label={dish.name}
-                style={styles.choice}
-                onPress={() => saveResult(analysisId, { ...result, meal: swapMainItem(meal, dish) })}
-              />
-            ))}
-          </Row>
-        </Stack>
-      )}
     </Screen>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   photo: { height: 180, borderRadius: CORNER.hero, backgroundColor: palette.well },
-  choice: { maxWidth: '100%' },
 }));

@@ -16,7 +16,7 @@ import {
 } from '../components';
 import type { ScreenProps } from '../navigation/routes';
 import { useAllowanceLabel, useAnalysis, useDayBudget } from '../state';
-import { GUTTER, SPACE } from '../theme';
+import { GUTTER, SPACE, useStackedLayout } from '../theme';
 import { formatCount } from '../utils/format';
 import { findMenuNotices } from '../utils/menuNotices';
 import { listBySection } from '../utils/menuRows';
@@ -36,6 +36,7 @@ export function MenuResultScreen({ route }: ScreenProps<'MenuResult'>): ReactEle
   const { menu, loading } = useMenu(analysisId, rankedFor);
   const isDemo = useAnalysis(analysisId)?.kind === 'demo';
   const allowance = useAllowanceLabel();
+  const stacked = useStackedLayout();
   const clearance = useBottomClearance();
   const [toggled, setToggled] = useState<boolean>();
   const [search, setSearch] = useState('');
@@ -85,7 +86,7 @@ export function MenuResultScreen({ route }: ScreenProps<'MenuResult'>): ReactEle
     <Screen
       scroll={false}
       title={picks.length === PICK_COUNT ? `Your Top ${PICK_COUNT}` : 'Your picks'}
-      headerRight={<Pill tone="plain" label={isDemo ? 'Demo' : allowance} />}
+      headerRight={!stacked && <Pill tone="plain" label={isDemo ? 'Demo' : allowance} />}
     >
       <FlatList
         data={rows}
@@ -95,7 +96,7 @@ export function MenuResultScreen({ route }: ScreenProps<'MenuResult'>): ReactEle
         contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={expanded ? <EstimateStatement allergens /> : null}
+        ListFooterComponent={expanded && picks.length > 0 ? <EstimateStatement allergens /> : null}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <AppText variant="eyebrow" role="heading" style={styles.section}>

@@ -1,8 +1,8 @@
 import type { Box } from '@menu-calories/core';
-import { Image, type ImageProps } from 'expo-image';
+import type { ImageProps } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { AppText, Screen, Stack } from '../components';
+import { AppText, Screen, Stack, Photo } from '../components';
 import { DEMO_IMAGE } from '../data/demoMenu';
 import type { ScreenProps } from '../navigation/routes';
 import { useAnalysis, usePageUri, useResult } from '../state';
@@ -35,7 +35,7 @@ function MarkedPage({ box, view, pageAspect, ...image }: MarkedPageProps): React
   return (
     <View style={[styles.frame, { aspectRatio: (pageAspect * view.width) / view.height }]}>
       <View style={place(WHOLE_PAGE, view)}>
-        <Image {...image} contentFit="fill" allowDownscaling={false} style={StyleSheet.absoluteFill} />
+        <Photo {...image} contentFit="fill" allowDownscaling={false} style={StyleSheet.absoluteFill} />
       </View>
       <View testID="dish-mark" style={place(box, view)}>
         <View style={styles.mark} />

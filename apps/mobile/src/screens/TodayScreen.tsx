@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, type ReactElement } from 'react';
 import {
   AppText,
@@ -16,7 +17,7 @@ import {
 import { useGates } from '../navigation/useGates';
 import { isAiEstimate, recoverImages, useAllowanceLabel, useDayLog, useToday } from '../state';
 import { DayRings } from './today/DayRings';
-import { MenuShortcut } from './today/MenuShortcut';
+import { DemoShortcut, LastMenuShortcut } from './today/MenuShortcuts';
 
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
@@ -52,6 +53,7 @@ export function TodayScreen(): ReactElement {
           />
         </Columns>
       </Stack>
+      <LastMenuShortcut />
       <Stack gap="xs">
         <AppText variant="heading" role="heading">
           Your log
@@ -69,7 +71,7 @@ export function TodayScreen(): ReactElement {
         ))}
         {entries.some(isAiEstimate) && <EstimateStatement />}
       </Stack>
-      <MenuShortcut />
+      <DemoShortcut />
     </Screen>
   );
 }

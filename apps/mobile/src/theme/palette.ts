@@ -21,6 +21,8 @@ const light = {
   warningWash: '#FFF2C7',
   danger: '#B03347',
   dangerWash: '#FDECEE',
+  /** The part of a bar that is already eaten. */
+  spent: '#C4B8A6',
   kcal: '#FF8BAE',
   protein: '#81C7FF',
   mint: '#8FE3C6',
@@ -45,6 +47,7 @@ const dark: Palette = {
   inset: '#363138',
   hairline: '#403A42',
   outline: '#8F8794',
+  spent: '#766E7A',
   ink: '#FFF4E6',
   body: '#D9D1D3',
   muted: '#B5ADB6',

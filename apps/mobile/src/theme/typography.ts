@@ -41,6 +41,7 @@ export const TYPE = {
   label: face('Sora_600SemiBold', 14, 20, 'ink'),
   small: face('Sora_400Regular', 13, 19, 'body'),
   caption: face('Sora_600SemiBold', 12, 17, 'muted'),
+  note: face('Sora_400Regular', 12, 17, 'body'),
   eyebrow: face('Sora_700Bold', 12, 17, 'accentText', { letterSpacing: 0.6, textTransform: 'uppercase' }),
   tab: { ...face('Sora_600SemiBold', 11, 15, 'muted', { fontSize: 11, lineHeight: 15 }), maxScale: 1.2 },
 } as const;

@@ -11,11 +11,11 @@ export function describeKcalAfter(remainingKcal: number, dishKcal: number): { te
   const after = Math.round((remainingKcal - dishKcal) / 10) * 10;
   if (after === 0) return { text: 'uses about all that is left', over: false };
   const { amount, word } = describeRemainder(after);
-  return { text: `about ${amount} ${word} after this`, over: after < 0 };
+  return { text: `about ${amount} ${word} after\u00a0this`, over: after < 0 };
 }
 
 export function describeProteinCover(remainingG: number, dishG: number): string {
   const [left, dish] = [Math.round(remainingG), Math.round(dishG)];
   if (left <= 0) return 'your protein goal is already met';
-  return `covers ${dish >= left ? 'all' : dish} of your ${left} g left`;
+  return `covers ${dish >= left ? 'all' : dish} of your ${left}\u00a0g\u00a0left`;
 }

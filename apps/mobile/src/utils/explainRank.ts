@@ -11,9 +11,10 @@ import { formatAmount } from './format';
 
 const PARTS = ['kcalFit', 'proteinFit', 'confidenceFit'] as const;
 
-function describeSize(dish: Dish, { kcalFit, idealKcal }: FitBreakdown): string {
+function describeSize(dish: Dish, { kcalFit, idealKcal }: FitBreakdown, day: DayBudget): string {
   if (idealKcal === 0) return 'Adds to a day with no calories left';
-  const budget = `your ${formatAmount(idealKcal)} kcal meal budget`;
+  const kcal = formatAmount(idealKcal);
+  const budget = day.remainingKcal < 0 ? `a normal ${kcal} kcal meal` : `your ${kcal} kcal meal budget`;
   const heavier = midpoint(dish, 'kcal') > idealKcal;
   if (kcalFit >= 0.88) return `Close to ${budget}`;
   return `${kcalFit < 0.6 ? 'Well ' : 'A little '}${heavier ? 'above' : 'under'} ${budget}`;
@@ -48,7 +49,7 @@ export function explainRank(dish: Dish, menu: RankedMenu, day: DayBudget): strin
   if (dish.fitScore === null) return 'Drinks and extras get no Fit Score, but you can log them.';
   if (dish.excludedBy.length > 0) return 'Kept out of your picks by your exclusions.';
   const fit = scoreFit(dish, day);
-  const summary = `${describeSize(dish, fit)}, with ${describeProtein(fit)}.`;
+  const summary = `${describeSize(dish, fit, day)}, with ${describeProtein(fit)}.`;
   const place = menu.eligible.findIndex(({ id }) => id === dish.id);
   // A dish far down the list is compared with the last pick, which is the one that it would have to beat.
   const aboveRank = Math.min(place, menu.picks.length);

@@ -1,7 +1,7 @@
 import { describeShortList, STATEMENTS, type DayBudget, type Dish, type RankedMenu } from '@menu-calories/core';
 
-/** Below this, even the best pick is far from the meal's calories or short of protein. */
-const GOOD_FIT = 60;
+/** Below this, a dish is far from the meal's calories or short of protein. */
+export const GOOD_FIT = 60;
 
 export interface MenuNotice {
   title: string;

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { Photo } from '../../components';
 import { CORNER, SHADOW, SPACE, themedStyles } from '../../theme';
 
 const HEIGHT = 260;
@@ -14,7 +14,7 @@ export function ScanningPhoto({ uri }: { uri: string | undefined }): ReactElemen
   const sweep = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return (
     <View style={styles.frame}>
-      <Image source={uri} accessibilityLabel="Your picture" style={StyleSheet.absoluteFill} />
+      <Photo source={uri} accessibilityLabel="Your picture" style={StyleSheet.absoluteFill} />
       <Animated.View style={[styles.line, sweep]} />
     </View>
   );

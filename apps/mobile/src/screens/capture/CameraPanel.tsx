@@ -65,13 +65,18 @@ export function CameraPanel({ kind, busy, onPhoto, onLibrary }: Props): ReactEle
         {HINTS[kind]}
       </AppText>
       <Row style={styles.controls}>
-        <IconButton
-          icon="library"
-          label="Choose from library"
-          disabled={busy}
-          style={styles.side}
-          onPress={onLibrary}
-        />
+        <Stack gap="xs" style={styles.control}>
+          <IconButton
+            icon="library"
+            label="Choose from library"
+            disabled={busy}
+            style={styles.side}
+            onPress={onLibrary}
+          />
+          <AppText aria-hidden variant="tab">
+            Library
+          </AppText>
+        </Stack>
         <Touchable
           aria-label="Take photo"
           disabled={busy || camera !== 'ready'}
@@ -80,14 +85,19 @@ export function CameraPanel({ kind, busy, onPhoto, onLibrary }: Props): ReactEle
         >
           <View style={styles.shutterCore} />
         </Touchable>
-        <IconButton
-          icon={torch ? 'flash' : 'flashOff'}
-          label="Light"
-          role="switch"
-          aria-checked={torch}
-          style={[styles.side, torch && styles.lit]}
-          onPress={() => setTorch(!torch)}
-        />
+        <Stack gap="xs" style={styles.control}>
+          <IconButton
+            icon={torch ? 'flash' : 'flashOff'}
+            label="Light"
+            role="switch"
+            aria-checked={torch}
+            style={[styles.side, torch && styles.lit]}
+            onPress={() => setTorch(!torch)}
+          />
+          <AppText aria-hidden variant="tab">
+            Light
+          </AppText>
+        </Stack>
       </Row>
     </Stack>
   );
@@ -104,6 +114,7 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: 'none',
   },
   controls: { justifyContent: 'space-evenly' },
+  control: { alignItems: 'center' },
   side: { width: 56, height: 56 },
   lit: { borderColor: palette.warning, backgroundColor: palette.warningWash },
   shutter: { width: 80, height: 80, padding: 5, borderRadius: CORNER.round, borderWidth: 3, borderColor: palette.ink },

@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Row, Stack, Touchable } from '../../components';
+import { IconButton, Row, Stack, Touchable, Photo } from '../../components';
 import type { PreparedPage } from '../../device';
 import { CORNER, SPACE, themedStyles } from '../../theme';
 
@@ -18,7 +17,7 @@ export function PageReview({ pages, onRemove }: Props): ReactElement {
   return (
     <Stack fill gap="md">
       <View style={styles.frame}>
-        <Image
+        <Photo
           source={shown.uri}
           contentFit="contain"
           accessibilityLabel="Your picture"
@@ -37,7 +36,7 @@ export function PageReview({ pages, onRemove }: Props): ReactElement {
               style={[styles.thumbnail, page === shown && styles.current]}
               onPress={() => setChosen(page)}
             >
-              <Image source={page.uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+              <Photo source={page.uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
             </Touchable>
           ))}
         </Row>

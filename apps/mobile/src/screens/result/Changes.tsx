@@ -1,4 +1,4 @@
-import { applyModifications, scoreFit, type Dish, type Modification } from '@menu-calories/core';
+import { applyModifications, findExclusions, scoreFit, type Dish, type Modification } from '@menu-calories/core';
 import { useNavigation, StackActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import {
@@ -32,7 +32,6 @@ export function Changes({ analysisId, dish, changes }: Props): ReactElement {
   const [skipped, setSkipped] = useState<readonly Modification[]>([]);
   const chosen = changes.filter((change) => !skipped.includes(change));
   const ranges = applyModifications(dish, chosen);
-  const scored = dish.fitScore !== null;
 
   async function log(): Promise<void> {
     const name = chosen.length > 0 ? `${dish.name} (modified)` : dish.name;
@@ -52,18 +51,21 @@ export function Changes({ analysisId, dish, changes }: Props): ReactElement {
               {dish.name}
             </AppText>
           </Stack>
-          {scored && <ScoreRing score={scoreFit({ ...ranges, confidence: dish.confidence }, day).score} />}
+          <ScoreRing
+            score={scoreFit({ ...ranges, confidence: dish.confidence }, day).score}
+            excluded={findExclusions(dish, exclusions).length > 0}
+          />
         </Row>
         <DayImpact ranges={ranges} day={day} />
         <AppText variant="caption">
           {`As on the menu: ${formatRange(dish, 'kcal')}, ${formatRange(dish, 'protein')} protein`}
-          {scored && `, Fit Score ${scoreFit(dish, day).score}`}
+          {`, Fit Score ${scoreFit(dish, day).score}`}
         </AppText>
         <ExclusionLines food={dish} exclusions={exclusions} source="menu" />
       </Card>
       <Stack gap="sm">
         <AppText variant="strong" role="heading">
-          {changes.length > 0 ? 'What to ask for' : 'We found nothing worth changing in this dish.'}
+          What to ask for
         </AppText>
         {changes.map((change) => {
           const selected = chosen.includes(change);

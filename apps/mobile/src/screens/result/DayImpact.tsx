@@ -26,11 +26,11 @@ function Meter({ nutrient, ranges, target, remaining, text, over }: MeterProps):
       </AppText>
       <Bar
         parts={[
-          { share: logged / whole, color: 'outline' },
+          { share: logged / whole, color: 'spent' },
           { share: added / whole, color: over ? 'danger' : nutrient },
         ]}
       />
-      <AppText variant="caption" color={over ? 'danger' : 'body'}>
+      <AppText variant="caption" color={over ? 'danger' : 'ink'}>
         {text}
       </AppText>
     </Stack>

@@ -1,4 +1,4 @@
-import { scaleRanges, type Dish } from '@menu-calories/core';
+import { isFood, scaleRanges, type Dish } from '@menu-calories/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { AppText, Button, Card, Columns, ExclusionLines, Row, Segmented, Stack } from '../../components';
@@ -27,7 +27,9 @@ export function DishCard({ dish, menu }: { dish: Dish; menu: OpenMenu }): ReactE
 
   const food = { source: 'menu', sourceId: analysisId, name: dish.name, ranges: dish } as const;
   const entry = useDayLog(useToday()).entries.findLast(
-    ({ source, sourceId, name }) => source === food.source && sourceId === analysisId && name === dish.name,
+    // Two sections may share a name, such as "Chicken", so the figure must match too.
+    ({ source, sourceId, name, base }) =>
+      source === food.source && sourceId === analysisId && name === dish.name && base.kcalMax === dish.kcalMax,
   );
   // Once logged, the dish is in the day already: the bars must not count it twice.
   const logged = entry ? entryAmounts(entry) : { kcal: 0, proteinG: 0 };
@@ -37,6 +39,8 @@ export function DishCard({ dish, menu }: { dish: Dish; menu: OpenMenu }): ReactE
     remainingProteinG: day.remainingProteinG + logged.proteinG,
   };
   const rank = menu.eligible.indexOf(dish) + 1;
+  const excluded = dish.excludedBy.length > 0;
+  const exclusionLines = <ExclusionLines food={dish} exclusions={exclusions} source="menu" />;
   const here = { analysisId, dishId: dish.id };
 
   return (
@@ -45,25 +49,28 @@ export function DishCard({ dish, menu }: { dish: Dish; menu: OpenMenu }): ReactE
         <DishHeading dish={dish} rank={rank} onScorePress={() => setSheet('score')} />
         <AppText variant="small">{explainRank(dish, menu, rankedFor)}</AppText>
       </Stack>
+      {excluded && exclusionLines}
       <DayImpact ranges={entry ? scaleRanges(dish, entry.portion) : dish} day={dayWithout} />
       <ConfidenceNote confidence={dish.confidence} uncertainty={dish.uncertainty} />
-      <ExclusionLines food={dish} exclusions={exclusions} source="menu" />
+      {!excluded && exclusionLines}
       <Stack gap="xs">
         <Columns gap="sm">
           <Button
             compact
             icon="plus"
-            variant={entry || dish.excludedBy.length > 0 ? 'secondary' : 'primary'}
+            variant={entry || excluded ? 'secondary' : 'primary'}
             label={entry ? 'Log again' : 'Log'}
             onPress={() => logEstimate(food, dish)}
           />
-          <Button
-            compact
-            variant="secondary"
-            icon={lockedDishId && lockedDishId !== dish.id ? 'lock' : 'wand'}
-            label="Make It Fit"
-            onPress={() => navigation.navigate('MakeItFit', here)}
-          />
+          {isFood(dish) && (
+            <Button
+              compact
+              variant="secondary"
+              icon={lockedDishId && lockedDishId !== dish.id ? 'lock' : 'wand'}
+              label="Make It Fit"
+              onPress={() => navigation.navigate('MakeItFit', here)}
+            />
+          )}
         </Columns>
         {entry && (
           <Stack gap="xs" style={styles.portion}>

@@ -13,7 +13,7 @@ interface GoalProps {
 }
 
 function Goal({ nutrient, target, remaining }: GoalProps): ReactElement {
-  const size = 124 * Math.min(1.5, Math.max(1, useTextScale()));
+  const size = 136 * Math.min(1.5, Math.max(1, useTextScale()));
   const [name, unit] = nutrient === 'kcal' ? ['Calories', 'kcal'] : ['Protein', 'g'];
   const { amount, word } = describeRemainder(remaining);
   const logged = target - remaining;

@@ -1,0 +1,26 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { askTheServer, describeAbsence, describeExclusion, describeShortList } from './statements';
+
+test('a finding says whether it is certain, and why', () => {
+  assert.equal(describeExclusion({ tags: ['pork'], tagReasons: { pork: 'bacon' } }, 'pork'), 'Contains pork (bacon)');
+  assert.equal(describeExclusion({ tags: ['pork'], tagReasons: { pork: 'Pork' } }, 'pork'), 'Contains pork');
+  assert.equal(describeExclusion({ tags: ['pork'] }, 'nuts'), 'Possibly contains nuts');
+});
+
+test('absence says where we looked and what to ask', () => {
+  assert.equal(describeAbsence(['nuts']), 'No nuts found in the menu text; ask about ingredients and cross-contact.');
+  assert.match(describeAbsence(['pork', 'dairy', 'nuts'], 'photo'), /^No pork, dairy or nuts recognized in the photo;/);
+});
+
+test('the question for the server spells out what a key covers', () => {
+  assert.match(askTheServer('Pad Thai', ['seafood', 'nuts']), /Pad Thai .* fish, shellfish, nuts or peanuts/);
+});
+
+test('a short list is counted in plain English', () => {
+  assert.deepEqual([0, 1, 2].map(describeShortList), [
+    'No dishes fit your exclusions',
+    'Only 1 dish fits your exclusions',
+    'Only 2 dishes fit your exclusions',
+  ]);
+});
