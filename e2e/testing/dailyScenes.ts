@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { Diner } from './diner';
 import type { Scene } from './scenes';
-import { answerOnboarding, buyPlus, choose, fill, openPaywall } from './steps';
+import { answerOnboarding, buyPlus, choose, fill, openPaywall, openRecipe } from './steps';
 
 const onboarding = (pages: number, shows: string, thorough = false): Scene => ({
   start: { onboarded: false },
@@ -10,12 +10,13 @@ const onboarding = (pages: number, shows: string, thorough = false): Scene => ({
   thorough,
 });
 
-async function logFromDemo(diner: Diner) {
-  for (const name of [/^Demo menu/, 'Log', 'Back']) await diner.tap(name);
+async function logFromMenu(diner: Diner) {
+  await diner.scanMenu();
+  for (const name of ['Log', 'Back']) await diner.tap(name);
 }
 
 async function openDayTotals(diner: Diner) {
-  await logFromDemo(diner);
+  await logFromMenu(diner);
   await diner.goToTab('History');
   await choose(diner, 'Day totals');
 }
@@ -41,7 +42,7 @@ export const DAILY_SCENES: Record<string, Scene> = {
   'onboarding-exclusions': onboarding(5, 'confirm allergens'),
   'quick-add': { reach: (diner) => diner.tap('Quick add'), shows: 'without a scan' },
   'entry-edit': {
-    reach: (diner) => logFromDemo(diner).then(() => diner.tap(/AI estimate, \d/)),
+    reach: (diner) => logFromMenu(diner).then(() => diner.tap(/AI estimate, \d/)),
     shows: 'From a menu',
     estimate: true,
     thorough: true,
@@ -71,6 +72,22 @@ export const DAILY_SCENES: Record<string, Scene> = {
     reach: (diner) => openDayTotals(diner).then(() => diner.tap(/2 entries/)),
     shows: 'Add to this day',
     estimate: true,
+  },
+  recipes: {
+    start: { exclusions: ['seafood'] },
+    reach: (diner) => diner.goToTab('Recipes'),
+    shows: 'for one serving',
+    thorough: true,
+  },
+  'recipes-no-match': {
+    reach: (diner) => diner.goToTab('Recipes').then(() => fill(diner, { 'Search recipes': 'xylophone' })),
+    shows: 'No recipe matches',
+  },
+  recipe: {
+    start: { exclusions: ['seafood'] },
+    reach: (diner) => openRecipe(diner, 'Miso'),
+    shows: 'Contains seafood',
+    thorough: true,
   },
   paywall: { reach: openPaywall, shows: '$39.99 a year', thorough: true },
   'paywall-refused': {

@@ -41,6 +41,12 @@ export async function openPaywall(diner: Diner) {
   await diner.tap('Get or restore Plus');
 }
 
+export async function openRecipe(diner: Diner, title: string) {
+  await diner.goToTab('Recipes');
+  await fill(diner, { 'Search recipes': title });
+  await diner.tap(new RegExp(`^${title}`));
+}
+
 export async function quickAdd(diner: Diner, Name: string, Calories: string) {
   await diner.tap('Quick add');
   await fill(diner, { Name, Calories });

@@ -43,7 +43,12 @@ export async function removeFiles(names: string[]): Promise<void> {
 }
 
 /** The camera, the picker and the manipulator each leave their own copy of a photo in the cache. */
-export async function removeAllFiles(): Promise<void> {
+export async function removeTemporaryImages(): Promise<void> {
   const caches = ['Camera', 'ImagePicker', 'ImageManipulator'].map((name) => new Directory(Paths.cache, name));
-  for (const directory of [folder(), ...caches]) if (directory.exists) directory.delete();
+  for (const cache of caches) if (cache.exists) cache.delete();
+}
+
+export async function removeAllFiles(): Promise<void> {
+  if (folder().exists) folder().delete();
+  await removeTemporaryImages();
 }

@@ -38,6 +38,9 @@ export function removeFiles(names: string[]): Promise<void> {
   return delMany(names, store);
 }
 
+/** A browser's temporary images end with the page. */
+export async function removeTemporaryImages(): Promise<void> {}
+
 export function removeAllFiles(): Promise<void> {
   [...objectUrls.keys()].forEach(forgetUrl);
   return clear(store);

@@ -8,13 +8,14 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { postAnalysis } from '../api/endpoints';
 import { ApiError, toApiError } from '../api/request';
-import { imagePart } from '../device/files';
+import { imagePart, removeTemporaryImages } from '../device/files';
 import { findAnalysis, pageFiles, removeAnalysis, titleOf, updateAnalysis, type Analysis } from './analyses';
 import { countAnalysis, refreshEntitlement, useEntitlement } from './entitlement';
 import { currentBudget } from './log';
 import { abandonAttempt, deliverOutbox, openAttempt, settleAttempt } from './outbox';
 import { useProfile } from './profile';
 import { saveResult, type Result } from './results';
+import { queueWrite } from './storage/writes';
 
 type PendingReason = 'offline' | 'timeout' | 'server' | 'cancelled' | 'quota' | 'consent';
 
@@ -127,4 +128,5 @@ export async function stopAnalyses(ids: string[] = [...runs.keys()]): Promise<vo
 export async function deleteAnalysis(analysis: Analysis): Promise<void> {
   await stopAnalyses([analysis.id]);
   await removeAnalysis(analysis);
+  await queueWrite('temporary images', removeTemporaryImages);
 }

@@ -2,7 +2,7 @@ import { DEFAULT_TARGETS, FREE_ANALYSES, STATEMENTS } from '@menu-calories/core'
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Button, Headline, IconBadge, Notice, Row, Screen, Stack, type IconName } from '../../components';
-import { CORNER, SHADOW, SPACE, themedStyles, type ColorName } from '../../theme';
+import { CORNER, SHADOW, SPACE, themedStyles, useStackedLayout, type ColorName } from '../../theme';
 import { formatAmount } from '../../utils/format';
 
 const STEPS = [
@@ -18,6 +18,7 @@ interface Props {
 
 export function Welcome({ onStart, onSkip }: Props): ReactElement {
   const styles = useStyles();
+  const stacked = useStackedLayout();
   return (
     <Screen
       footer={
@@ -27,11 +28,11 @@ export function Welcome({ onStart, onSkip }: Props): ReactElement {
         </>
       }
     >
-      <Stack gap="sm" style={styles.hero}>
+      <Stack gap="lg" style={styles.hero}>
         {STEPS.map(({ icon, fill, text }, index) => (
           <View key={text} style={{ transform: [{ rotate: index === 1 ? '1.5deg' : '-1.5deg' }] }}>
             <Row gap="md" style={styles.step}>
-              <IconBadge icon={icon} fill={fill} size={40} />
+              {!stacked && <IconBadge icon={icon} fill={fill} size={40} />}
               <AppText variant="strong" fill>
                 {text}
               </AppText>
@@ -50,6 +51,12 @@ export function Welcome({ onStart, onSkip }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  hero: { padding: SPACE.xl, borderRadius: CORNER.hero, backgroundColor: palette.lavender },
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: SPACE.xl,
+    borderRadius: CORNER.hero,
+    backgroundColor: palette.lavender,
+  },
   step: { padding: SPACE.sm, borderRadius: CORNER.panel, backgroundColor: palette.surface, boxShadow: SHADOW.card },
 }));

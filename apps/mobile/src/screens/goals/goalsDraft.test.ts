@@ -28,7 +28,7 @@ test('limits are given in the diner’s units', () => {
   const { errors, change } = readDraft({ ...imperial, weight: '66', height: '3' }, fresh);
   expect(errors).toEqual({
     weightKg: 'Enter a weight from 67 to 661 lb.',
-    heightCm: 'Enter whole feet and then inches, from 4 ft 0 in to 7 ft 6 in.',
+    heightCm: 'Enter feet and inches, from 4 ft 0 in to 7 ft 6 in.',
   });
   expect(change).toBeUndefined();
 });

@@ -103,7 +103,7 @@ function messagesIn(units: Profile['units']): Record<GoalsField, string> {
     sex: 'Choose one.',
     heightCm: metric
       ? `Enter a height ${span('heightCm')} cm.`
-      : `Enter whole feet and then inches, ${span('heightCm', inFeet, toInches)}.`,
+      : `Enter feet and inches, ${span('heightCm', inFeet, toInches)}.`,
     weightKg: metric
       ? `Enter a weight ${span('weightKg')} kg.`
       : `Enter a weight ${span('weightKg', formatAmount, toPounds)} lb.`,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import {
   AppText,
   Button,
@@ -24,6 +24,7 @@ import {
   type Analysis,
   type DayLog,
 } from '../../state';
+import { hasOlderMonths } from '../../state/storage/monthlyStore';
 import { formatDay } from '../../utils/dates';
 import { formatAmount, formatCount } from '../../utils/format';
 import { AnalysisRow } from './AnalysisRow';
@@ -32,6 +33,8 @@ const VIEWS = [
   { value: 'scans', label: 'Scans' },
   { value: 'days', label: 'Day totals' },
 ] as const;
+
+const SCREENFUL = 8;
 
 function useLoggedDays(): DayLog[] {
   const { months, loaded } = logStore.use();
@@ -43,6 +46,7 @@ function DayRow({ day: { date, entries, totals } }: { day: DayLog }): ReactEleme
   return (
     <Card style={{ paddingVertical: 4 }}>
       <ListRow
+        testID="day-row"
         title={formatDay(date, useToday())}
         detail={`${formatCount(entries.length, 'entry', 'entries')} · ${formatAmount(totals.proteinG)} g protein`}
         trailing={<AppText variant="strong">{formatAmount(totals.kcal)} kcal</AppText>}
@@ -59,9 +63,16 @@ export function HistoryScreen(): ReactElement {
   const analyses = useRecentAnalyses();
   const days = useLoggedDays();
   const scans = view === 'scans';
-  const scansRemain = analysisStore.use(({ months, loaded }) => months.some((month) => !loaded[month]));
-  const daysRemain = logStore.use(({ months, loaded }) => months.some((month) => !loaded[month]));
-  const loadOlder = (): void => void (scans ? analysisStore : logStore).loadOlder();
+  const scansRemain = analysisStore.use(hasOlderMonths);
+  const daysRemain = logStore.use(hasOlderMonths);
+  const olderRemain = scans ? scansRemain : daysRemain;
+  const { loadOlder } = scans ? analysisStore : logStore;
+  const rows: (Analysis | DayLog)[] = scans ? analyses : days;
+
+  // Early in a month there may be too few rows to scroll to an end.
+  useEffect(() => {
+    if (olderRemain && rows.length < SCREENFUL) void loadOlder();
+  }, [olderRemain, rows, loadOlder]);
 
   function open({ id: analysisId, kind, status }: Analysis): void {
     if (status === 'pending') void retryAnalysis(analysisId);
@@ -86,12 +97,11 @@ export function HistoryScreen(): ReactElement {
       <Button label="Add an entry" icon="plus" onPress={() => navigation.navigate('QuickAdd')} />
     </EmptyState>
   );
-  const olderRemain = scans ? scansRemain : daysRemain;
 
   return (
     <Screen scroll={false}>
-      <CardList<Analysis | DayLog>
-        data={scans ? analyses : days}
+      <CardList
+        data={rows}
         keyExtractor={(row) => ('id' in row ? row.id : row.date)}
         getItemType={(row) => ('id' in row ? 'scan' : 'day')}
         // Keyed, because the list would otherwise recycle an open swipe onto another scan.

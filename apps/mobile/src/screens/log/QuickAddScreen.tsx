@@ -33,7 +33,7 @@ export function QuickAddScreen({ route }: ScreenProps<'QuickAdd'>): ReactElement
       <AppText>
         For anything that you ate without a scan. It counts toward {date === today ? 'today' : formatDay(date, today)}.
       </AppText>
-      <Field label="Name" placeholder="Breakfast" maxLength={MAX_NAME_LENGTH} {...bind('name')} />
+      <Field label="Name" maxLength={MAX_NAME_LENGTH} {...bind('name')} />
       <Columns>
         <Field label="Calories" unit="kcal" inputMode="numeric" onSubmitEditing={add} {...bind('kcal')} />
         <Field

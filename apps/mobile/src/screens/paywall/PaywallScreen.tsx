@@ -22,11 +22,7 @@ const PLANS: Record<Plan, { label: string; period: string }> = {
   yearly: { label: 'Yearly', period: 'a year' },
 };
 
-const BENEFITS = [
-  'Menus and meal photos alike',
-  'Make It Fit for one dish on every menu',
-  'Reopening a saved result is always free',
-];
+const BENEFITS = ['Menus and meal photos alike', 'Make It Fit for one dish a menu', 'Saved results reopen for free'];
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { offers, simulated, working, problem, unconfirmed, buy, restore } = usePurchase();
@@ -64,6 +60,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
           <IconLine key={text} large icon="check" text={text} />
         ))}
       </Card>
+      <AllowanceCard />
       <Stack gap="sm" role="radiogroup" aria-label="Plan">
         {offers.map(({ plan, price }) => (
           <OptionCard
@@ -83,7 +80,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         disabled={!!working}
         onPress={restore}
       />
-      <AllowanceCard />
       <AppText variant="small" centered>
         Unused analyses do not roll over. Goals, recipes, history, day totals and the demo menu stay free.
       </AppText>

@@ -32,7 +32,9 @@ export async function loadKey<T>(key: string, format: KeyFormat<T>): Promise<T |
   );
   const target = places.find((place) => place.readable)?.key ?? null;
   targets.set(key, target);
-  if (target !== key) reportUnreadable(format.label);
+  // A spare in use behind an unreadable place means that the diner has been told already.
+  const newest = places.findLast((place) => !place.readable || place.value !== undefined);
+  if (newest && !newest.readable) reportUnreadable(format.label);
 
   const values: T[] = places.flatMap(({ value }) => (value === undefined ? [] : [value]));
   if (values.length === 0) return undefined;

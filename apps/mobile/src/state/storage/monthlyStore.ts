@@ -22,6 +22,7 @@ export interface MonthlyStore<T> {
 }
 
 export const monthOf = (isoDate: string): string => isoDate.slice(0, 7);
+export const hasOlderMonths = ({ months, loaded }: Months<unknown>): boolean => months.some((month) => !loaded[month]);
 const newestFirst = (months: string[]): string[] => [...new Set(months)].sort().reverse();
 
 /** Rows kept under one key for each month, read only when needed, so that years of them cost nothing at launch. */

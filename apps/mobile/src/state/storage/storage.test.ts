@@ -59,7 +59,8 @@ describe('an unreadable key', () => {
       expect(app.useProfile.getState().exclusions).toEqual(['nuts']);
 
       await log(app, 'Lunch');
-      expect(names(await restart())).toEqual(['Lunch']);
+      app = await restart();
+      expect([names(app), problems(app).unreadable]).toEqual([['Lunch'], []]);
       expect(phone.rows.get('log/2027-01')).toBe(damaged);
     },
   );
