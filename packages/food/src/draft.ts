@@ -5,9 +5,9 @@ import { compose, type Composition } from './plate/compose';
 import { identify, type Identity } from './plate/identify';
 import { applyMeasures } from './plate/measures';
 import type { PlateItem } from './plate/plate';
-import { dishTraits } from './plate/portions';
+import { bulkOf, dishTraits, type DishTraits } from './plate/portions';
 import { findStyles, followDiet, prepare } from './plate/preparation';
-import { isUnknown, present, readItem, type ItemReading } from './text/mentions';
+import { isShakyGuess, isUnknown, present, readItem, type ItemReading } from './text/mentions';
 import type { StyleId } from './words/styles';
 
 /** All that follows from a menu item's text, before calibration. */
@@ -19,17 +19,18 @@ export interface Draft {
   diets: DietClaims;
   styles: StyleId[];
   items: PlateItem[];
-  traits: string[];
+  traits: DishTraits;
   confidence: 'low' | 'medium';
 }
 
 /** Low where we had to guess what the dish is, or what a platter holds. Only printed calories earn high. */
 function confidenceOf(
-  { basis }: Identity,
+  { basis, head }: Identity,
   { name, description }: ItemReading,
   styles: readonly StyleId[],
   isMeasured: boolean,
 ): Draft['confidence'] {
+  if (head && isShakyGuess(head.mention)) return 'low';
   if (basis === 'nothing' || basis === 'section' || basis === 'description') return 'low';
   const isOpen = !isMeasured && present(description).filter(({ term }) => term.foodId).length < 3;
   const isVague =
@@ -45,9 +46,10 @@ export function draftDish(item: MenuItemText): Draft {
   const composition = compose(identity, reading);
   const styles = findStyles(reading, identity);
   const plain = followDiet(composition.items, diets.ruledOut);
+  const bulk = bulkOf(plain, identity.course);
   const measures = applyMeasures(plain, reading, identity);
   const items = prepare(plain, styles, identity);
-  const traits = dishTraits(identity, reading, styles, measures);
+  const traits = dishTraits(identity, reading, [...styles, ...measures], bulk);
   const confidence = confidenceOf(identity, reading, styles, measures.includes('weight'));
   return { reading, identity, composition, marks, diets, styles, items, traits, confidence };
 }

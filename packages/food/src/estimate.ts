@@ -1,5 +1,5 @@
 import type { PlatePart, Ranges, UnrankedDish } from '@menu-calories/core';
-import { PORTION_FACTORS, RANGE_SPREAD } from './calibration';
+import { PORTION_FACTORS, RANGE_SPREAD } from './calibration.generated';
 import { draftDish } from './draft';
 import { possibleEvidence, recipeEvidence, toTags } from './exclusions/evidence';
 import { findTags } from './exclusions/findTags';
@@ -28,7 +28,7 @@ function toPlate(items: readonly PlateItem[]): PlatePart[] {
     .map(({ food, grams }) => ({ ingredientId: food.id, name: food.name, grams: Math.max(1, Math.round(grams)) }));
 }
 
-function figures(items: readonly PlateItem[], spread: number): Ranges & { plate: PlatePart[] } {
+export function figures(items: readonly PlateItem[], spread: number): Ranges & { plate: PlatePart[] } {
   const plate = toPlate(items);
   return { ...toRanges(nutrientsOf(plate), spread), plate };
 }

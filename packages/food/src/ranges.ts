@@ -19,10 +19,17 @@ export function around(value: number, spread: number, step = kcalStep(value)): [
   return [middle - reach, middle + reach];
 }
 
+/** Whole grams, with the middle on a half gram where that is nearer. */
+function gramsAround(value: number, spread: number): [number, number] {
+  const sum = Math.round(2 * value);
+  const min = Math.max(0, Math.min(Math.round(value * (1 - spread)), Math.ceil(sum / 2) - 1));
+  return [min, sum - min];
+}
+
 export function toRanges(best: Nutrients, spread: number): Ranges {
   const bounds = NUTRIENTS.flatMap((nutrient) => {
     const [min, max] =
-      nutrient === 'kcal' ? around(best.kcal, spread) : around(best[nutrient], spread * MACRO_SPREAD, 1);
+      nutrient === 'kcal' ? around(best.kcal, spread) : gramsAround(best[nutrient], spread * MACRO_SPREAD);
     return [
       [`${nutrient}Min`, min],
       [`${nutrient}Max`, max],

@@ -5,7 +5,16 @@ import { foodOf } from '../plate/head';
 import type { Identity } from '../plate/identify';
 import { isCentrepiece, kindOf } from '../plate/kinds';
 import type { DishEntry } from '../schema';
-import { isFoodMention, isUnknown, present, type Field, type ItemReading, type Mention } from '../text/mentions';
+import {
+  isFoodMention,
+  isShakyGuess,
+  isUnknown,
+  present,
+  type Field,
+  type ItemReading,
+  type Mention,
+} from '../text/mentions';
+import { isEnglish } from '../text/english';
 import { FAMILIES } from '../words/families';
 import type { DietClaims } from './diets';
 import { possibleEvidence, recipeEvidence, toTags, type Evidence, type Tags } from './evidence';
@@ -92,9 +101,21 @@ function knownEvidence({ reading, identity, composition }: TagSources): Evidence
 /** What a name that we understand only in part, or not at all, may be hiding. */
 function unknownEvidence({ reading, identity, composition }: TagSources): Evidence[] {
   const { basis, generic, family, course, entry, head } = identity;
-  if (isDescribed(reading)) return [];
+  // Under a name that may itself be the meat or fish, a list of garnishes explains nothing.
+  const isNameless = basis === 'nothing' || basis === 'section' || basis === 'description';
+  const mayBeProtein =
+    isNameless &&
+    course !== 'dessert' &&
+    course !== 'drink' &&
+    present(reading.name).some((mention) => isUnknown(mention) && !isEnglish(mention.words));
+  const listsBody = composition.items.some(
+    ({ stated, food }) => stated && ['protein', 'cheese', 'base'].includes(food.role),
+  );
+  if (isDescribed(reading) && (!mayBeProtein || listsBody)) return [];
   const words = present(head?.mention.field === reading.otherName ? reading.otherName : reading.name);
-  const hasUnknownWord = words.some((mention) => isUnknown(mention) && !head?.used.includes(mention));
+  const hasUnknownWord = words.some(
+    (mention) => (isUnknown(mention) || isShakyGuess(mention)) && !head?.used.includes(mention),
+  );
   const namesFilling = [...words, ...foodsIn(reading.description)].some(
     (mention) => mention !== head?.mention && isFoodMention(mention),
   );

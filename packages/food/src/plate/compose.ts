@@ -1,6 +1,6 @@
 import { getFood, type Food } from '../foods';
 import type { DishEntry } from '../schema';
-import { isFoodMention, present, type ItemReading, type Mention } from '../text/mentions';
+import { isFoodMention, isShakyGuess, present, type ItemReading, type Mention } from '../text/mentions';
 import { FAMILIES, isCourse, type FamilyId } from '../words/families';
 import { foodOf } from './head';
 import type { Identity } from './identify';
@@ -103,7 +103,9 @@ class PlateBuilder implements Composition {
       Object.assign(placeholder, { food, grams, stated: true });
       return;
     }
-    const shares = isCentrepiece(food) && this.items.some((item) => isCentrepiece(item.food));
+    const shares =
+      isCentrepiece(food) &&
+      this.items.some((item) => isCentrepiece(item.food) || (item.food.role === 'protein' && item.grams > 120));
     this.items.push({ food, grams: food.grams * (shares ? 0.6 : 0.85), origin, stated: true });
   }
 
@@ -137,7 +139,14 @@ class PlateBuilder implements Composition {
       return;
     }
     const food = foodOf(mention);
+    // "Minestrone soup" names its kind twice.
     const isOwnKind = term.dish === entry || (term.family !== undefined && term.family === family);
+    if (
+      food &&
+      food.role === 'sauce' &&
+      this.items.some((item) => item.food.role === 'sauce' && item.stated && kindOf(item.food) === kindOf(food))
+    )
+      return;
     if (food)
       return isOwnKind && !isCentrepiece(food) && !this.items.some((item) => kindOf(item.food) === kindOf(food))
         ? undefined
@@ -240,6 +249,7 @@ export function compose(
         isFoodMention(mention) &&
         mention.choice !== 'other' &&
         !mention.hedged &&
+        !isShakyGuess(mention) &&
         mention !== head?.mention &&
         !head?.used.includes(mention),
     )

@@ -1,6 +1,6 @@
 import { getFood, type Food } from '../foods';
 import { lexicon, type Term } from '../text/lexicon';
-import { present, type Field, type Mention } from '../text/mentions';
+import { isShakyGuess, present, type Field, type Mention } from '../text/mentions';
 import { keyOf } from '../text/phrases';
 import { FAMILIES, isCourse, type FamilyId } from '../words/families';
 import type { Course } from '@menu-calories/core';
@@ -26,7 +26,7 @@ const namesCentrepiece = (mention: Mention) =>
 function toHead(mention: Mention, term: Term = mention.term, used: Mention[] = []): Head {
   const named = term.family && !isCourse(term.family) ? term.family : undefined;
   const family = named ?? (term.dish && familyOf(term.dish));
-  const course = term.dish?.course ?? (named && FAMILIES[named].course);
+  const course = term.family && !named ? undefined : (term.dish?.course ?? (named && FAMILIES[named].course));
   const food = foodOf({ term });
   const isIngredient = Boolean(food && course !== 'drink' && (!named || isCentrepiece(food)));
   const weak =
@@ -41,7 +41,8 @@ function toHead(mention: Mention, term: Term = mention.term, used: Mention[] = [
 function candidatesIn(field: Field): Head[] {
   return present(field)
     .filter(
-      ({ term, choice }) => choice !== 'other' && (term.dish ?? term.foodId ?? (term.family && !isCourse(term.family))),
+      ({ term, choice }) =>
+        choice !== 'other' && (term.family ? !isCourse(term.family) || term.foodId : (term.dish ?? term.foodId)),
     )
     .map((mention) => toHead(mention));
 }
@@ -71,9 +72,39 @@ function rank(head: Head, all: readonly Head[]): number {
   const carries = family && FAMILIES[family].carrier;
 
   let score = food ? (isCentrepiece(food) ? 20 : (ROLE_RANK[food.role] ?? 3)) : 10;
-  if (weak && term.family && !food) score = 22;
+  if (weak && term.family && !food)
+    score =
+      family === 'breakfast' &&
+      all.some((other) => other.course === 'side' && other.mention.at > mention.at && other.mention.zone === 'head')
+        ? 9
+        : 22;
   if (!weak) score = carries ? 40 : 30;
+  // A vegetable dish named beside a steak is its topping or its side.
+  if (
+    !weak &&
+    course !== 'main' &&
+    !carries &&
+    all.some(
+      (other) => other.mention.at > mention.at && other.mention.zone === 'head' && namesCentrepiece(other.mention),
+    )
+  )
+    score = 19;
   if (food && (food.role === 'sauce' || food.role === 'topping') && !weak) score = 18;
+  // A particular dish beats the plain word for its kind: "minestrone soup", "sticky toffee pudding cake".
+  const isOutranked = (other: Head) =>
+    !other.weak &&
+    !other.term.family &&
+    (other.family === family ||
+      (other.course === 'dessert' && course === 'dessert' && !other.family) ||
+      (family === 'pasta' &&
+        !other.family &&
+        other.course === 'main' &&
+        Object.keys(other.term.dish?.parts ?? {}).some((id) => /noodle|pasta/i.test(id))));
+  if (term.family && all.some(isOutranked)) score = Math.min(score, 28);
+  if (course === 'side' && carries) score = Math.min(score, 29);
+  // "A bowl of fruit" is fruit.
+  if (weak && !food && mentions[mention.at + 1]?.term.link === 'of' && family !== 'breakfast') score = 4;
+  if (isShakyGuess(mention)) score -= 12;
   if (course === 'extra') score = 5;
   if (course === 'drink') {
     const isLast = !all.some(
@@ -138,7 +169,11 @@ export function headingHeads(section: Field): Head[] {
     if (mention.zone !== 'head') break;
     if (mention.term.link === 'and' || mention.term.link === 'or' || /^[,/+]$/.test(mention.words)) lists.push([]);
     const head = toHead(mention);
-    if (head.course && (!head.weak || (mention.term.family && !isCourse(mention.term.family))))
+    if (
+      head.course &&
+      !section.tokens[mention.start].guessed &&
+      (!head.weak || (mention.term.family && !isCourse(mention.term.family)))
+    )
       lists.at(-1)!.push(head);
   }
   return lists.flatMap((list) => list.at(-1) ?? []);

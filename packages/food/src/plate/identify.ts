@@ -2,7 +2,7 @@ import type { Course } from '@menu-calories/core';
 import type { Food } from '../foods';
 import type { DishEntry } from '../schema';
 import { headingCourse } from '../text/assess';
-import { present, type ItemReading, type Mention } from '../text/mentions';
+import { present, type Field, type ItemReading, type Mention } from '../text/mentions';
 import { FAMILIES, isCourse, type FamilyId } from '../words/families';
 import { combine, findHead, foodOf, headingHeads, type Head } from './head';
 import { getFood } from '../foods';
@@ -77,8 +77,8 @@ function fromHead(head: Head, basis?: Basis): Omit<Identity, 'course'> {
   const { term, family } = head;
   const food = foodOf(head);
   const named = term.family && !isCourse(term.family) ? term.family : undefined;
-  const entry = term.dish ?? (named ? familyEntry(named) : ingredientEntry(food!));
-  const generic = Boolean(named ?? (head.weak && !food));
+  const entry = (head.course && term.dish) || (named ? familyEntry(named) : ingredientEntry(food!));
+  const generic = named ? head.used.length === 0 : head.weak && !food;
   return {
     entry,
     head,
@@ -95,6 +95,8 @@ const isSavoury = (mention: Mention) => {
   return Boolean(food && (isCentrepiece(food) || food.role === 'cheese' || food.role === 'side'));
 };
 
+const listedAlone = (section: Field) => present(section).filter(({ term }) => term.family).length === 1;
+
 /** Whether the heading says more about the item than its own name does. */
 function yieldsToHeading(head: Head, heading: Head): boolean {
   const { entry } = fromHead(head);
@@ -106,7 +108,14 @@ function yieldsToHeading(head: Head, heading: Head): boolean {
     const food = foodOf(head);
     if (heading.family === 'steak' || heading.family === 'breakfast')
       return !head.course && !(food && food.role === 'protein');
-    return !(food?.role === 'side' && head.course === 'side');
+    const standsAlone =
+      heading.course === 'side' || heading.course === 'dessert' ? ['side', 'base', 'sweet'] : ['side'];
+    return !(
+      food &&
+      standsAlone.includes(food.role) &&
+      (head.course ?? heading.course) !== 'main' &&
+      heading.family !== 'pastry'
+    );
   }
   return (
     WRAPPING_FAMILIES.has(heading.family) &&
@@ -128,7 +137,9 @@ function findDish({ name, otherName, description, section }: ItemReading): Omit<
     head = undefined;
 
   const headings = headingHeads(section);
-  const fitting = headings.length > 1 && head?.weak && head.course ? [] : headings;
+  const listsMore =
+    headings.length > 1 || present(section).some(({ term }) => term.family === 'side' || term.family === 'starter');
+  const fitting = listsMore && head?.weak && (head.course ?? headings.length === 1) ? [] : headings;
   const heading =
     fitting.map((candidate) => combine(candidate, name)).find(({ used }) => used.length > 0) ?? fitting.at(0);
   if (heading && head && !head.weak && !head.family && heading.used.includes(head.mention)) return fromHead(heading);
@@ -149,10 +160,18 @@ function findDish({ name, otherName, description, section }: ItemReading): Omit<
   }
   const misfits =
     head?.weak &&
-    (course === 'drink' || (course === 'dessert' && head.course !== 'dessert') || (course === 'main' && isOnlyFlavour));
-  if (head && !misfits) return fromHead(head.term.family ? combine(head, head.mention.field) : head);
+    (course === 'drink' ||
+      (course === 'dessert' &&
+        head.course !== 'dessert' &&
+        food?.role !== 'fruit' &&
+        !(food?.role === 'sweet' && food.grams >= 60)) ||
+      (course === 'main' && isOnlyFlavour));
+  const isSavouryNamesake =
+    course === 'dessert' && head?.course === 'main' && head.family !== 'pancake' && listedAlone(section);
+  if (head && !misfits && !isSavouryNamesake)
+    return fromHead(head.term.family ? combine(head, head.mention.field) : head);
 
-  const named = present(name).find(({ term }) => term.family)?.term.family;
+  const named = present(name).find(({ term, zone }) => term.family && zone === 'head')?.term.family;
   const fallback =
     course ??
     (named && FAMILIES[named].course) ??
@@ -162,7 +181,7 @@ function findDish({ name, otherName, description, section }: ItemReading): Omit<
 
 function courseOf({ entry, head, basis }: Omit<Identity, 'course'>, { name, section }: ItemReading): Course {
   const own = entry.course;
-  if (own === 'drink') return own;
+  if (own === 'drink') return headingCourse(section) === 'extra' ? 'extra' : own;
   const [first, second] = name.mentions;
   const isAddOn =
     first?.term.link === 'addOn' ||

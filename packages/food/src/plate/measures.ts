@@ -20,6 +20,8 @@ const COOKED_SHARE = 0.75;
 const BONE_IN = /wing|ribs$|tBone|chop|shank|leg$|crab|lobster|mussel|clam|crayfish|roastChicken/i;
 const CRUST_GRAMS_PER_SQUARE_INCH = 1.8;
 const MAX_COUNT = 30;
+/** The more pieces an order has, the smaller they tend to be. */
+const COUNT_ELASTICITY = 0.9;
 
 function readQuantities(field: Field): Quantity[] {
   const { mentions } = field;
@@ -67,7 +69,11 @@ function readQuantities(field: Field): Quantity[] {
     )
       continue;
     const of = rest.find(
-      (later) => isFoodMention(later) || later.term.link === 'and' || later.clause !== mentions[i].clause,
+      (later) =>
+        isFoodMention(later) ||
+        later.term.link === 'and' ||
+        later.term.link === 'with' ||
+        later.clause !== mentions[i].clause,
     );
     const isListNumber = !unit && (next?.words === '.' || (i === 0 && next?.words === ')'));
     if (!isListNumber) quantities.push({ amount, unit, of: of && isFoodMention(of) ? of : undefined, field });
@@ -120,10 +126,10 @@ function applyCount(
   const countsDish =
     of === head?.mention ||
     (of && of.term.dish === entry) ||
-    (field.kind === 'name' && (!of || of.at < (head?.mention.at ?? 0))) ||
+    (field.kind === 'name' && (!of || of.at < (head?.mention.at ?? 0) || foodOf(of)?.role === 'sauce')) ||
     (!of && unit === 'piece');
   if (entry.pieces && countsDish) {
-    scaleDish(items, amount / entry.pieces);
+    scaleDish(items, (amount / entry.pieces) ** COUNT_ELASTICITY);
     return true;
   }
   const counted = food

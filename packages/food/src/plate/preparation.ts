@@ -21,7 +21,10 @@ export function findStyles({ name, description, section }: ItemReading, { head }
     const afterAnd =
       head?.mention.field === name && mention.at > head.mention.at && name.mentions[mention.at - 1].term.link === 'and';
     return (
-      !isMeasure && !head?.used.includes(mention) && ((mention.zone === 'head' && !afterAnd) || !foodAfter(mention))
+      !isMeasure &&
+      !head?.used.includes(mention) &&
+      ((mention.zone === 'head' && !afterAnd) ||
+        (!foodAfter(mention) && (mention.term.style !== 'side' || name.mentions[mention.at - 1].words === ',')))
     );
   });
   const inDescription = present(description).filter((mention) => {

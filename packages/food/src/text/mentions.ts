@@ -71,6 +71,12 @@ export function isUnknown(mention: Mention): boolean {
   return mention.term === NO_MEANING && token.kind === 'word' && (token.text.length > 2 || token.text > '\u3400');
 }
 
+/** A short word that we guessed at may as well be a word of another language. */
+export function isShakyGuess({ field, start, end }: Mention): boolean {
+  const token = field.tokens[start];
+  return end - start === 1 && Boolean(token.guessed) && token.text.length < 7;
+}
+
 function splitSentences(mentions: readonly Mention[]): Mention[][] {
   const sentences: Mention[][] = [[]];
   for (const mention of mentions) {
@@ -138,7 +144,7 @@ function markChoices(sentence: readonly Mention[]): void {
 
 export function readField(kind: FieldKind, text = ''): Field {
   const field: Field = {
-    ...parseText(text),
+    ...parseText(text, kind === 'name'),
     kind,
     mentions: [],
     clearances: [],

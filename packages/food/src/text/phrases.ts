@@ -49,9 +49,15 @@ function isReadable(term: Term): boolean {
   );
 }
 
-export function parseText(text: string): ParsedText {
+/** A name that is "Side salad" means a salad of side size, where "with a side salad" means an ingredient. */
+function hidesSize(tokens: readonly Token[], { start, end }: Phrase): boolean {
+  if (end - start !== 2 || tokens[start].text !== 'side' || tokens[start + 1].stem !== 'salad') return false;
+  return !tokens.slice(0, start).some(({ text }) => /^(?:with|and|or|[,+])$/.test(text));
+}
+
+export function parseText(text: string, isName = false): ParsedText {
   const tokens = repairTokens(tokenize(text.slice(0, MAX_TEXT_LENGTH)));
-  const matches = findMatches(tokens);
+  const matches = findMatches(tokens).filter((match) => !(isName && hidesSize(tokens, match)));
   const owners = new Array<Phrase | undefined>(tokens.length).fill(undefined);
   // Of two equally long phrases the later one wins where it is a dish, as a name ends in its main word.
   const rank = ({ start, end, term }: Phrase) => end - start + (term.dish ? 0.5 + start / 1e4 : 0);

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { isEnglish } from './english';
 import { lexicon } from './lexicon';
 import { stemOf, wordToken, type Token } from './tokenize';
 
@@ -63,6 +64,8 @@ function nearestStem(stem: string, { byEnd }: RepairIndex): string | undefined {
     const term = terms.get(candidate);
     // Five letters are too few to guess from, except where a miss would hide an allergen.
     if (stem.length === 5 && candidate.length === 5 && !term?.allergens) continue;
+    // A first letter is seldom the wrong one in a short word.
+    if (stem.length < 7 && stem[0] !== candidate[0] && !term?.allergens) continue;
     const cost = edits - (term?.allergens ? 0.4 : term ? 0.2 : 0);
     if (!best || cost < best.cost) best = { stem: candidate, cost };
   }
@@ -95,29 +98,46 @@ function splitGlued(word: string): { text: string; known: boolean }[] {
   return pieces;
 }
 
+/** What an adjective or participle may be made from: "truffled", "garlicky", "cheesiest". */
+function rootsOf(word: string): string[] {
+  const root = /^(.+?)(?:ed|k?y|ier|iest)$/.exec(word)?.[1];
+  return root ? [root, `${root}e`, root.replace(/(.)\1$/, '$1')] : [];
+}
+
 function repair(token: Token): Token[] {
   index ??= buildIndex();
   const { text, stem } = token;
   const sameShape = index.byShape.get(shapeOf(stem));
-  if (sameShape) return [wordToken(sameShape)];
+  const { terms } = lexicon();
+  const root = rootsOf(text).find((candidate) => candidate.length >= 4 && terms.get(stemOf(candidate))?.foodId);
+  if (isEnglish(text))
+    return root
+      ? [wordToken(root)]
+      : /.{3}fish$/.test(text) && text !== 'selfish'
+        ? [token, wordToken('fish')]
+        : [token];
+  if (sameShape ?? root) return [wordToken((sameShape ?? root)!)];
 
   const pieces = splitGlued(text);
   const words = pieces.filter((piece) => piece.known && !GLUE.has(piece.text));
   const whole = pieces.every((piece) => piece.known) && words.length > 0;
   const split = () =>
     pieces.filter((piece) => !/^(?:[nsey]|er)$/.test(piece.text)).map((piece) => wordToken(piece.text));
-  if (whole && words.every((piece) => piece.text.length >= 4)) return split();
+  const namesAllergen = (piece: { text: string }) => terms.get(stemOf(piece.text))?.allergens;
+  if (whole && words.every((piece) => piece.text.length >= 4 || (text.length >= 8 && namesAllergen(piece))))
+    return split();
 
   const nearest = nearestStem(stem, index);
   if (nearest) return [{ ...wordToken(nearest), guessed: true }];
-  if (whole && words.some((piece) => piece.text.length >= 4)) return split();
+  const isFood = (piece: { text: string }) => terms.get(stemOf(piece.text))?.foodId;
+  if (whole && words.some((piece) => piece.text.length >= 5 || (piece.text.length === 4 && isFood(piece))))
+    return split();
 
   // Among unknown letters a short piece is chance, unless it starts or ends the word and names an allergen.
-  const { terms } = lexicon();
   const found = words.filter(
     (piece) =>
       piece.text.length >= 5 ||
-      (terms.get(stemOf(piece.text))?.allergens &&
+      (namesAllergen(piece) &&
         text.length >= piece.text.length + 3 &&
         (text.startsWith(piece.text) || text.endsWith(piece.text))),
   );

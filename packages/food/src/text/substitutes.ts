@@ -47,7 +47,11 @@ export function markSubstitutes(field: Field): void {
     if (term.material) for (const product of from(end)) pair(match, product);
     if (!term.product) continue;
     for (const next of from(end)) {
-      if (next.term.diet && !from(next.end).some((later) => namesFood(later.term))) pair(next, match);
+      if (
+        (next.term.diet ?? field.tokens[next.start].text === 'vegetal') &&
+        !from(next.end).some((later) => namesFood(later.term))
+      )
+        pair(next, match);
       if (/^(?:de|di|d)$/.test(field.tokens[next.start].text))
         for (const material of from(next.start + 1)) pair(material, match);
     }

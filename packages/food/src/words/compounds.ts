@@ -4,19 +4,19 @@ import type { ExclusionKey } from '@menu-calories/core';
 export const LOOKALIKES: Readonly<Record<ExclusionKey, string>> = {
   pork: `moo shu, moo shoo, moo goo, ground hog, guinea pig, coppa gelato, pesce porco, lomo saltado, lomo de res, lomo de bacalao,
     lomo de salmon, lomo de atun, lomo de merluza, lombo de bacalhau, hawaiian roll, hawaiian bun, hawaiian poke, hog island,
-    short rib, prime rib, rib eye, rib steak, 牛排骨, 羊排骨, 牛五花, 牛肉末, 牛肉丝, 牛肉片, 牛肉丸, 牛肉饼, 牛肉碎, 鸡肉丝, 鸡肉片,
-    羊肉片, 牛里脊, 鸡里脊, 牛ロース, ロースト, 河豚`,
+    bife de chorizo, tonkatsu sauce, tocino de cielo, tocinillo de cielo, glamorgan sausage, chicharron de pescado, beef rib, lamb rib, short rib, prime rib, rib eye, rib steak, 牛排骨, 羊排骨, 牛五花, 牛肉末, 牛肉丝, 牛肉片, 牛肉丸, 牛肉饼, 牛肉碎, 鸡肉丝, 鸡肉片,
+    羊肉片, 牛里脊, 鸡里脊, 牛ロース, ロースト, チキンカツ, 牛カツ, ビーフカツ, エビカツ, カツオ, 河豚`,
   seafood: `oyster mushroom, king oyster, oyster cracker, oyster blade, chicken oyster, lobster mushroom, abalone mushroom, crab apple,
     eggplant caviar, aubergine caviar, caviar d aubergine, cowboy caviar, texas caviar, scalloped, cape cod chips, roe deer, rabo de toro,
-    cola de toro, broccoli rape, cime di rape, prosciutto crudo, jamon crudo, swedish fish, bloody caesar, oesterzwam, austernpilz,
+    cola de toro, broccoli rape, cime di rape, prosciutto crudo, jamon crudo, swedish fish, fromage rape, emmental rape, gruyere rape, parmesan rape, comte rape, chocolat rape, coco rape, en polvo, kombu dashi, ブラウニー, 海鲜菇, 海鲜酱, bloody caesar, oesterzwam, austernpilz,
     austernpilze, seta de ostra, 鱼香, 杏鲍菇, 鲍鱼菇, 蟹味菇, 蚝菇, 螺丝, スイカ`,
   dairy: `butter lettuce, butter leaf, butter bean, butter squash, apple butter, pumpkin butter, cocoa butter, shea butter, sun butter,
-    cream of coconut, cream of tartar, cream soda, cream sherry, cream ale, creme de cassis, creme de menthe, creme de cacao, bean curd,
+    fruit butter, fromage de tete, ranch water, te helado, cafe helado, cream of coconut, cream of tartar, cream soda, cream sherry, cream ale, creme de cassis, creme de menthe, creme de cacao, bean curd,
     tiger milk, leche de tigre, balsamic cream, crema di balsamico, creme de balsamique, creme de marron, head cheese, milk fed,
     romano bean, romano pepper, carciofi romano, salsa bufala, burrito, burro grande, 椰奶, 豆奶, 奶白菜, バターナッツ`,
   nuts: `water chestnut, chestnut mushroom, tiger nut, noix de coco, noix de muscade, noix de saint jacques, noix de st jacques,
     noix de veau, noce moscata, noce di cocco, nuez moscada, nuez de coco, noz moscada, butter nut squash, dough nut, coco nut,
-    beurre noisette, pommes noisette, noisette of lamb, lamb noisette, kokosnuss, muskatnuss, kokosnoot, nootmuskaat, pecan smoked,
+    noisette d agneau, ovos moles, beurre noisette, pommes noisette, noisette of lamb, lamb noisette, kokosnuss, muskatnuss, kokosnoot, nootmuskaat, pecan smoked,
     pecan wood, pecanwood, ココナッツ, ドーナッツ, バターナッツ`,
 };
 
@@ -30,11 +30,12 @@ export interface Substitute {
 }
 
 const MEATLESS = `vegan, vegano, vegana, vegane, veganer, veganes, vegetarian, vegetariano, vegetarisch, vegetarische, vegetal, plant based,
-  plant, meatless, meat free, mock, faux, fake, tempeh, seitan, soy, soya, beyond, impossible, quorn, 素`;
+  plant, meatless, meat free, mock, faux, fake, tempeh, tofu, seitan, soy, soya, beyond, impossible, quorn, 素`;
 const CURED = 'bacon, ham, jamon, jambon, schinken, prosciutto, presunto, pancetta, speck, rasher, 培根, 火腿';
 const SAUSAGES = `sausage, chorizo, salami, pepperoni, kielbasa, andouille, bratwurst, wurst, hot dog, dog, frank, frankfurter, link,
   hot link, mortadella, bologna, salchicha, saucisse, salsiccia, linguica, meatball, ribs, back ribs, spare rib, chop, belly, 香肠`;
-const CUTS = 'schnitzel, katsu, carnitas, al pastor, char siu, chashu, crackling, chicharron, lomo, lombo, secreto';
+const CUTS =
+  'terrine, rillettes, pate, schnitzel, katsu, carnitas, al pastor, char siu, chashu, crackling, chicharron, lomo, lombo, secreto';
 
 export const SUBSTITUTES: readonly Substitute[] = [
   { key: 'pork', madeOf: MEATLESS, products: `pork, pulled pork, blt, ${CURED}, ${SAUSAGES}, ${CUTS}` },
@@ -58,7 +59,8 @@ export const SUBSTITUTES: readonly Substitute[] = [
   },
   {
     key: 'pork',
-    madeOf: 'chicken, pollo, turkey, tofu, jackfruit, mushroom, cauliflower, tuna, salmon, 鸡',
+    madeOf:
+      'chicken, pollo, turkey, tofu, jackfruit, mushroom, cauliflower, tuna, salmon, mackerel, trout, vegetable, 鸡',
     products: `${CUTS}, belly`,
   },
   {
@@ -76,15 +78,15 @@ export const SUBSTITUTES: readonly Substitute[] = [
   },
   {
     key: 'dairy',
-    madeOf: `vegan, vegano, vegana, vegane, veganer, veganes, vegetal, plant based, plant, dairy free, non dairy, nondairy, soy, soya, soja,
+    madeOf: `vegan, vegano, vegana, vegane, veganer, veganes, vegetal, plant based, plant, dairy free, non dairy, nondairy, soy, soya, soja, soia, オーツ,
       oat, hafer, avena, avoine, haver, coconut, coco, cocco, kokos, ココナッツ, 椰, 燕麦`,
     products: `milk, cream, creme, crema, butter, yogurt, yoghurt, ice cream, whipped cream, sour cream, leche, lait, latte, milch, leite,
       melk, joghurt, ミルク, 奶`,
   },
   {
     key: 'dairy',
-    madeOf: 'almond, cashew, rice, hemp, macadamia, nut, almendra, amande, mandorla, mandel, amandel, 杏仁',
-    products: 'milk, leche, lait, latte, milch, melk, 奶',
+    madeOf: 'almond, cashew, rice, hemp, macadamia, nut, almendra, amande, mandorla, mandel, amandel, アーモンド, 杏仁',
+    products: 'milk, leche, lait, latte, milch, melk, ミルク, 奶',
   },
   {
     key: 'dairy',
@@ -101,7 +103,7 @@ export const SUBSTITUTES: readonly Substitute[] = [
   {
     key: 'dairy',
     madeOf:
-      'peanut, almond, cashew, nut, sunflower, seed, cacahuete, cacahuate, mani, arachidi, amendoim, erdnuss, pinda',
-    products: 'butter, beurre, mantequilla, crema, burro, manteiga, kaas',
+      'peanut, almond, cashew, pistachio, hazelnut, ピーナッツ, nut, sunflower, seed, cacahuete, cacahuate, mani, arachidi, amendoim, erdnuss, pinda',
+    products: 'butter, beurre, mantequilla, crema, burro, manteiga, kaas, バター',
   },
 ];

@@ -16,7 +16,7 @@ export interface Style {
 const styles = {
   kids: { words: 'kid, kiddie, kiddo, child, children, childrens, lil, little ones, infantil, ninos, enfant, bambini, kinder, kinderen, 儿童, お子様, キッズ', portion: 0.55, note: "a child's portion" },
   junior: { words: 'jr, junior', portion: 0.7, note: 'a junior portion' },
-  senior: { words: 'senior, senioren', portion: 0.75, note: 'a smaller portion' },
+  senior: { words: 'senior, sr, senioren', portion: 0.75, note: 'a smaller portion' },
   half: { words: 'half, half order, half portion, half size, demi, media racion, mezza, halbe, halber, halbes, meia, halve, 半份, ハーフ', portion: 0.6, note: 'a half portion' },
   quarter: { words: 'quarter, qtr, cuarto, viertel', portion: 0.7 },
   mini: { words: 'mini, baby size, bite size, taster, tasting, shooter, ミニ', portion: 0.6, note: 'a mini portion' },
@@ -32,7 +32,8 @@ const styles = {
   medium: { words: 'medium, med, regular, reg, mediano, mediana' },
   large: { words: 'large, lg, lrg, big, grande, grand, gross, grosse, grosser, groot, grote, 大份, 大盛', portion: 1.25, note: 'a large portion' },
   giant: { words: 'giant, jumbo, xl, extra large, monster, mega, colossal, huge, king size, mammoth, ultimate, 特盛', portion: 1.25 },
-  full: { words: 'full, full order, full size, whole, entree, entero, entier', portion: 1.1 },
+  full: { words: 'full, full order, full size, entree', portion: 1.1 },
+  whole: { words: 'whole, entero, entier, intero', portion: 1.1 },
   family: { words: 'family, family style, family size, party, for two, for 2, to share, sharing, sharer, shareable, para dos, pour deux, bucket', portion: 1.8, note: 'the whole sharing portion' },
   double: { words: 'double, dbl, doble, doppio, doppel, dubbele, duplo, twin, ダブル', protein: 1.7 },
   triple: { words: 'triple, triplo', protein: 2.2 },

@@ -7,7 +7,7 @@ export const FATS_AND_STOCKS: IngredientTable = {
   sesameOil: { name: 'sesame oil', role: 'cookingFat', grams: 5, fdcId: 171016, per100g: [884, 0, 0, 100], aliases: '麻油, 香油, ごま油' },
   peanutOil: { name: 'peanut oil', role: 'cookingFat', grams: 12, fdcId: 171410, per100g: [884, 0, 0, 100], contains: ['nuts'], aliases: "groundnut oil, huile d'arachide, erdnussöl, 花生油" },
   coconutOil: { name: 'coconut oil', role: 'cookingFat', grams: 12, fdcId: 171412, per100g: [892, 0, 0, 99.1], aliases: 'cocoa butter' },
-  chiliOil: { name: 'chilli oil', role: 'cookingFat', grams: 10, of: { oil: 9, paprika: 1 }, mayContain: { nuts: 'sometimes made with peanuts' }, aliases: 'chili oil, chile oil, chili crisp, chilli crisp, rayu, 红油, 紅油, 辣油, ラー油' },
+  chiliOil: { name: 'chilli oil', role: 'cookingFat', grams: 10, of: { oil: 9, paprika: 1 }, aliases: 'chili oil, chile oil, chili crisp, chilli crisp, rayu, 红油, 紅油, 辣油, ラー油' },
   truffleOil: { name: 'truffle oil', role: 'cookingFat', grams: 6, of: { oliveOil: 1 } },
   lard: { name: 'lard', role: 'cookingFat', grams: 12, fdcId: 171401, per100g: [902, 0, 0, 100], contains: ['pork'], aliases: 'pork fat, bacon fat, bacon grease, manteca, saindoux, strutto, schmalz, schweineschmalz, banha, reuzel, 猪油, 豬油, ラード, 背脂' },
   beefFat: { name: 'beef fat', role: 'cookingFat', grams: 12, fdcId: 171400, per100g: [902, 0, 0, 100], aliases: 'tallow, dripping, suet, 牛脂' },
