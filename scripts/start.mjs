@@ -80,6 +80,8 @@ run(
   {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
+    // Or Expo downloads a desktop debugger in the background.
+    EXPO_UNSTABLE_HEADLESS: '1',
     ...(lan && { REACT_NATIVE_PACKAGER_HOSTNAME: lan }),
     ...((apiPort !== API_PORT || !isOpen) && { EXPO_PUBLIC_API_URL: apiUrl }),
     ...process.env,

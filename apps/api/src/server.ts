@@ -80,7 +80,7 @@ async function drain(server: Server): Promise<void> {
 
 /** Serves until it is told to stop. It listens once it can read a menu; the meal model follows in the background. */
 export async function runServer(options: ServerOptions & { onListening(url: string): void }): Promise<void> {
-  const { config, logger, onProgress, onListening, stop } = options;
+  const { config, logger, onProgress, onListening } = options;
   const store = await openStore(config);
   const analyzer = new Analyzer({ threads: config.threads, modelDir: config.modelDir, onProgress });
   try {
@@ -91,7 +91,6 @@ export async function runServer(options: ServerOptions & { onListening(url: stri
     onListening(url);
     const database = config.databaseUrl ? 'postgres' : 'sqlite';
     logger.info({ url, model: analyzer.models.menu, workers: config.threads, database }, 'listening');
-    if (config.sandboxBilling) logger.warn('sandbox billing is on: any caller can give itself Plus');
 
     if (config.mealPhotos) void loadMealModel(analyzer, readiness, options);
     await keepSweeping(store.db, options);

@@ -1,6 +1,5 @@
 import { open } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
-import { stripVTControlCharacters } from 'node:util';
 import { findExclusions, isFood, scoreFit, type Dish } from '@menu-calories/core';
 import { estimateDish, type MenuItemText } from '@menu-calories/food';
 import { z } from 'zod';
@@ -16,7 +15,8 @@ const SHAPE = 'Each line must be one JSON object, such as {"name": "Pad thai"}.'
 const textSchema = z
   .string({ error: 'must be text' })
   .max(MAX_TEXT_LENGTH, `must be at most ${MAX_TEXT_LENGTH} characters`)
-  .overwrite(stripVTControlCharacters);
+  // Colour codes, as in text pasted from a terminal, would hide the word that they touch.
+  .overwrite((text) => text.replace(/\p{Cc}\[[\d;]*m/gu, ''));
 const optionalTextSchema = textSchema.nullish().transform((text) => text?.trim() || undefined);
 const itemSchema = z.object({
   name: textSchema.trim().min(1, 'must not be empty'),

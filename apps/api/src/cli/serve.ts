@@ -14,6 +14,7 @@ export async function serve(): Promise<void> {
     onListening(url) {
       // Until now, and the second time, a signal ends the process at once.
       for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop.abort());
+      if (config.sandboxBilling) report('Sandbox billing is on: purchases are simulated, and any caller can get Plus.');
       report(`Listening on ${url}`);
     },
   });
