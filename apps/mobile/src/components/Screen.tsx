@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GUTTER, SPACE, TAB_BAR_HEIGHT, TOUCH_SIZE, themedStyles } from '../theme';
 import { AppText } from './AppText';
@@ -45,6 +45,7 @@ export function Screen({ title, onBack, headerRight, footer, scroll = true, chil
         )}
         {scroll ? (
           <ScrollView
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACE.lg : clearance }]}
           >

@@ -14,7 +14,7 @@ export function StatRow({ stats }: Props): ReactElement {
   return (
     <Stack gap={stacked ? 'sm' : undefined} style={!stacked && styles.row}>
       {stats.map(({ label, value }, index) => (
-        <Stack key={label} accessible fill={!stacked} style={!stacked && index > 0 && styles.split}>
+        <Stack key={label} accessible fill={!stacked} style={[styles.stat, !stacked && index > 0 && styles.split]}>
           <AppText variant="strong" centered>
             {value}
           </AppText>
@@ -29,5 +29,6 @@ export function StatRow({ stats }: Props): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row' },
+  stat: { paddingHorizontal: 2 },
   split: { borderLeftWidth: 1, borderLeftColor: palette.hairline },
 }));

@@ -1,6 +1,12 @@
-import { CONFIDENCE_LABELS, STATEMENTS } from '@menu-calories/core';
+import { CONFIDENCE_LABELS, ESTIMATE_ACCURACY as ACCURACY, STATEMENTS } from '@menu-calories/core';
 import type { ReactElement } from 'react';
-import { AppText, Card, Headline, IconLine, Screen, Section, Stack, type IconName } from '../components';
+import { AppText, Card, Headline, IconLine, Screen, Section, Stack, StatRow, type IconName } from '../components';
+import { formatAmount } from '../utils/format';
+
+const MEASURED =
+  `We compared our estimates with the published figures for ${formatAmount(ACCURACY.dishCount)} dishes at ${ACCURACY.restaurantCount} chain restaurants. ` +
+  `Half were within ${ACCURACY.kcalErrorPercent}% on calories, and ${ACCURACY.rangeCoveragePercent} in 100 published figures fell inside our range. ` +
+  'These figures don’t cover independent restaurants or meal photos, which may be further off.';
 
 const METHOD: readonly [IconName, string][] = [
   ['scan', 'Our AI reads the text of your menu. A dish is suggested only if its name is on the page.'],
@@ -17,8 +23,14 @@ const METHOD: readonly [IconName, string][] = [
 
 const CONFIDENCE = [
   [CONFIDENCE_LABELS.high, 'The menu prints the calories, and we use its figure.'],
-  [CONFIDENCE_LABELS.medium, 'We know the dish or its main ingredients, but not this kitchen’s portion.'],
-  [CONFIDENCE_LABELS.low, 'We could make out little of what is in it. Treat it as a rough guess.'],
+  [
+    CONFIDENCE_LABELS.medium,
+    `We know the dish or its main ingredients, but not this kitchen’s portion. Typically ${ACCURACY.mediumConfidenceErrorPercent}% off on calories.`,
+  ],
+  [
+    CONFIDENCE_LABELS.low,
+    `We could tell little of what is in it, so treat it as a rough guess. Typically ${ACCURACY.lowConfidenceErrorPercent}% off on calories.`,
+  ],
 ];
 
 export function HowEstimatesWorkScreen(): ReactElement {
@@ -28,6 +40,16 @@ export function HowEstimatesWorkScreen(): ReactElement {
         title="A range, because kitchens differ"
         text={`Every menu and photo figure is an ${STATEMENTS.estimate}`}
       />
+      <Card>
+        <StatRow
+          stats={[
+            { label: 'Typical calorie error', value: `${ACCURACY.kcalErrorPercent}%` },
+            { label: 'Typical protein error', value: `${ACCURACY.proteinErrorPercent}%` },
+            { label: 'Calorie ranges that hold', value: `${ACCURACY.rangeCoveragePercent}%` },
+          ]}
+        />
+        <AppText variant="small">{MEASURED}</AppText>
+      </Card>
       <Section title="The method">
         <Card>
           {METHOD.map(([icon, text]) => (
