@@ -1,0 +1,67 @@
+import type { Fragment } from '../layout/fragment';
+import { HAN_OR_KANA, type Letter } from '../layout/run';
+import type { PageRoles } from '../roles/classify';
+import type { Legend } from '../text/marks';
+import { trim } from '../text/trimmings';
+import { joinLines } from './entries';
+
+export interface ItemName {
+  name: string;
+  otherName?: string;
+  letters: Letter[];
+  /** What shared the name's lines and is not part of it: sizes, and a description that runs on. */
+  rest: string[];
+  codes: string[];
+}
+
+const HAN_NAME = new RegExp(
+  `(?:${HAN_OR_KANA.source}|(?<=${HAN_OR_KANA.source})[()]|\\((?=${HAN_OR_KANA.source}))+`,
+  'gu',
+);
+/** A bracket with a list in it holds ingredients. */
+const INGREDIENT_LIST = / ?\((?=[^()]*,[^()]*,)/;
+const CUT_OFF = /^ ?(?:\.{2,3}|…)$/;
+
+/** A bilingual line is one dish. Its name is the Latin-script part, unless that is too short to be a name. */
+function separateScripts(text: string): Pick<ItemName, 'name' | 'otherName'> {
+  const han = (text.match(HAN_NAME) ?? []).join('');
+  const latin = text
+    .replace(HAN_NAME, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[^\p{L}\p{N}]+|[\s(/|-]+$/gu, '');
+  const latinLetters = latin.replace(/\P{L}/gu, '').length;
+  if (!han) return { name: text };
+  if (latinLetters < 4) return { name: text };
+  // One Chinese character beside Latin words is a chilli or a leaf, misread.
+  return han.length > 1 ? { name: latin, otherName: han } : { name: latin };
+}
+
+function closeBrackets(name: string): string {
+  return name.lastIndexOf('(') > name.lastIndexOf(')') ? `${name})` : name;
+}
+
+/** An item's name as printed, without its number, price and marks. */
+export function readName(lines: readonly Fragment[], roles: PageRoles, legend: Legend): ItemName {
+  const parts: string[] = [];
+  const read: Omit<ItemName, 'name'> = { letters: [], rest: [], codes: [] };
+  for (const [index, line] of lines.entries()) {
+    const end = INGREDIENT_LIST.exec(line.text)?.index || roles.nameEndOf(line);
+    const trimmed = trim(line.text.slice(0, end), legend);
+    const text = end === undefined ? line.text : line.text.slice(0, trimmed.end || end);
+    const wraps = end === undefined && index < lines.length - 1;
+    parts.push(text + (wraps ? (/^(?:,|-| ?[&+/])(?=\s*$|\s)/.exec(line.tail)?.[0] ?? '') : ''));
+    read.letters.push(...line.letters.slice(0, text.length));
+    read.rest.push(...line.sizes);
+    if (end === undefined) continue;
+    read.codes.push(...trimmed.codes);
+    read.rest.push(
+      ...trimmed.sizes,
+      line.text.slice(end).replace(/^[\s:|·/,-]+/, '') + line.tail,
+      ...lines.slice(index + 1).map((later) => later.raw),
+    );
+    return { ...read, ...separateScripts(closeBrackets(joinLines(parts))) };
+  }
+  const last = lines[lines.length - 1];
+  const isCutOff = CUT_OFF.test(last.tail) && !last.figuresBeside.length;
+  return { ...read, ...separateScripts(closeBrackets(joinLines(parts)) + (isCutOff ? '…' : '')) };
+}

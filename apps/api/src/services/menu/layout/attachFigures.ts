@@ -1,0 +1,138 @@
+import { minBy } from '../statistics';
+import { NUMBER_AT_START } from '../text/figures';
+import { gapBetween, priceCountOf, type Figure, type Fragment } from './fragment';
+import { Rows } from './rows';
+import { leftOf, sliceRun, textOf } from './run';
+
+const ITEM_NUMBER = /^[A-Z#]? ?(\d{1,3}) ?[a-zA-Z]?([.)])?$/;
+const SAME_ROW = 0.8;
+
+interface Numbered {
+  y: number;
+  x: number;
+  height: number;
+  value: number;
+}
+
+/** Item numbers count up down a column; prices and quantities seldom do. */
+function countsAlong(number: Numbered, numbers: Rows<Numbered>): boolean {
+  const column = numbers
+    .around(number.y, 22 * number.height)
+    .filter((other) => other !== number && Math.abs(other.x - number.x) < 2.5 * number.height);
+  const inStep = column.filter((other) => (other.value - number.value) * (other.y - number.y) > 0);
+  return inStep.some((other) => Math.abs(other.value - number.value) === 1)
+    ? inStep.length >= 0.7 * column.length
+    : inStep.length >= 3 &&
+        inStep.length === column.length &&
+        inStep.some((other) => Math.abs(other.value - number.value) <= 10);
+}
+
+function sharesRow(fragment: Fragment, figure: Figure): boolean {
+  return Math.abs(fragment.y - figure.y) < SAME_ROW * Math.max(fragment.height, figure.height);
+}
+
+function findFragmentAfter(figure: Figure, rows: Rows<Fragment>, reach: number): Fragment | undefined {
+  const gap = (fragment: Fragment): number => (fragment.outerLeft - figure.right) / figure.height;
+  const near = rows
+    .around(figure.y, 2 * figure.height)
+    .filter((fragment) => sharesRow(fragment, figure) && gap(fragment) > -1 && gap(fragment) < reach);
+  return minBy(near, (fragment) => Math.abs(fragment.y - figure.y));
+}
+
+function findFragmentBefore(figure: Figure, rows: Rows<Fragment>): Fragment | undefined {
+  const near = rows.around(figure.y, 3.5 * figure.height);
+  const onRow = near.filter(
+    (fragment) => sharesRow(fragment, figure) && fragment.right < figure.right && fragment.left < figure.left,
+  );
+  const nearest = minBy(onRow, (fragment) => -fragment.right);
+  if (!nearest) return undefined;
+  const owner = minBy(
+    onRow.filter((fragment) => fragment.right > nearest.left),
+    (fragment) => Math.abs(fragment.y - figure.y),
+  )!;
+  const inBetween = near.filter(
+    (fragment) =>
+      fragment.left > owner.right + figure.height &&
+      fragment.right < figure.right + figure.height &&
+      fragment.text.length > 8,
+  );
+  return inBetween.length >= 2 ? undefined : owner;
+}
+
+function findFragmentOver(figure: Figure, rows: Rows<Fragment>, reach: number): Fragment | undefined {
+  const over = rows.between(figure.y - reach * figure.height, figure.y - figure.height / 2);
+  return over.findLast((fragment) => fragment.left < figure.right && fragment.right > figure.left);
+}
+
+/** The words of the nearest row above that stand right over a figure. */
+function findTitle(figure: Figure, rows: Rows<Fragment>): string | undefined {
+  const over = findFragmentOver(figure, rows, 60);
+  if (!over || priceCountOf(over) || over.left < figure.left - 40 * figure.height) return undefined;
+  const words = [...over.text.matchAll(/\S+/g)].map((word) => sliceRun(over, word.index, word.index + word[0].length));
+  const centre = (figure.left + figure.right) / 2;
+  const word = minBy(words, ({ letters }) => Math.abs((letters[0].x + letters[letters.length - 1].x) / 2 - centre));
+  return word && textOf(word.letters);
+}
+
+function takeLeadingNumber(fragment: Fragment): void {
+  const words = sliceRun(fragment, NUMBER_AT_START.exec(fragment.text)![0].length);
+  const cut = fragment.text.length - words.letters.length;
+  Object.assign(fragment, {
+    letters: words.letters,
+    text: fragment.text.slice(cut),
+    folded: fragment.folded.slice(cut),
+    left: leftOf(words),
+    numbered: true,
+  });
+}
+
+/** Gives each item number, price and mark that stands alone to the words that it belongs to. */
+export function attachFigures(fragments: readonly Fragment[], figures: readonly Figure[]): void {
+  const rows = new Rows(fragments);
+  const numberOf = new Map<Fragment | Figure, Numbered>();
+  const note = (piece: Fragment | Figure, x: number, digits?: string): void => {
+    if (digits) numberOf.set(piece, { x, y: piece.y, height: piece.height, value: Number(digits) });
+  };
+  for (const figure of figures) note(figure, figure.left, ITEM_NUMBER.exec(figure.text)?.[1]);
+  for (const fragment of fragments)
+    note(
+      fragment,
+      fragment.outerLeft,
+      fragment.numbered ? /\d+/.exec(fragment.raw)?.[0] : NUMBER_AT_START.exec(fragment.text)?.[1],
+    );
+  const numbers = new Rows([...numberOf.values()]);
+  const counts = (piece: Fragment | Figure): boolean =>
+    numberOf.has(piece) && countsAlong(numberOf.get(piece)!, numbers);
+
+  for (const fragment of fragments) if (!fragment.numbered && counts(fragment)) takeLeadingNumber(fragment);
+
+  for (const figure of figures.toSorted((a, b) => a.left - b.left)) {
+    const before = findFragmentBefore(figure, rows);
+    const after = findFragmentAfter(figure, rows, 3.5);
+    const label = ITEM_NUMBER.exec(figure.text);
+    if (
+      after &&
+      label &&
+      (label[2] ||
+        counts(figure) ||
+        !before ||
+        (priceCountOf(before) && figure.left - before.outerRight > after.outerLeft - figure.right))
+    ) {
+      Object.assign(after, { numbered: true, outerLeft: figure.left });
+    } else if (before) {
+      before.figuresBeside.push(figure);
+      if (figure.priceCount) before.outerRight = Math.max(before.outerRight, figure.right);
+    } else if (after && figure.priceCount) {
+      after.figuresBeside.push(figure);
+    } else {
+      const over =
+        findFragmentOver(figure, rows, 6) ??
+        minBy(
+          rows.between(figure.y - 3 * figure.height, figure.y).filter((fragment) => fragment.left < figure.left),
+          (fragment) => figure.left - fragment.right + 9 * (figure.y - fragment.y),
+        );
+      if (over && gapBetween(over, figure) < 5) over.figuresBelow.push(figure);
+    }
+  }
+  for (const figure of fragments.flatMap((fragment) => fragment.figuresBeside)) figure.title = findTitle(figure, rows);
+}

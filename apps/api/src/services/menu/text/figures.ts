@@ -1,0 +1,43 @@
+/** Prices, sizes and item numbers, as OCR gives them: a zero may come as "o", and "$", "£" or "€" as "S", "f" or "E". */
+
+const CURRENCY = String.raw`(?:(?:NT|HK|US|R)?\$|[€£¥₹₩฿]|(?:USD|EUR|Euro|GBP|CHF|AED|SAR|INR|PKR|F?CFA|Rs|RS|RM|Rp|Php|TL|kr|Ksh|元|円)\.?)`;
+const AMOUNT = String.raw`\d[\dOo]{0,4}(?: [\dOo]{3}(?!\d)| ?[.,:'] ?[\dOo]{1,3})?`;
+const DECIMAL = String.raw`[SsEf]?\d[\dO]{0,2} ?[.,] ?(?:[\dOo]{2}[\dECe]?|-)`;
+const MARKET = String.raw`(?:M ?[./]? ?[Pp]\.?|MKT|[Mm]arket(?: [Pp]rice)?|MARKET PRICE|時價|时价|時価)`;
+const SURE_PRICE = String.raw`(?:${CURRENCY} ?(?:${AMOUNT}|\.\d\d)|${AMOUNT} ?(?:${CURRENCY}|/-)|${DECIMAL})`;
+const PER_UNIT = String.raw`(?: ?\+| ?/? ?(?:ea|each|pp|per \w+|EA|EACH|lb|kg|pc|份|顆|個|个)\.?)?`;
+
+const UNIT = String.raw`(?:oz|0z|fl\.? ?oz|lbs?|kg|gr?|gms?|grs|ml|cl|l|ltr|cm|inch|pcs?|pieces?|pzas?|pz|stk|stück|uds?|"|'')`;
+const QUANTITY = String.raw`(?:\d[\d.,/]{0,4}|[½¼¾]) ?${UNIT}\.?`;
+
+export const PRICE_AT_END = new RegExp(String.raw`(?:(?<![\d])${SURE_PRICE}|(?<![\p{L}])${MARKET})${PER_UNIT}$`, 'u');
+/** A bare number: a price on most menus, though "Chicken 65" is a name. */
+export const NUMBER_AT_END = /(?:(?<![\d#A-Z])|(?<=[A-Z]{3}))(?:(?<!\p{L})[Sf])?\d[\dOo]{0,4}(?:[.,]\d)?$/u;
+export const SIZE_AT_END = new RegExp(String.raw`(?:\( ?(?:${QUANTITY}|\d{1,2}) ?\)|(?<![\d.,])${QUANTITY})$`, 'iu');
+export const ANY_PRICE = new RegExp(SURE_PRICE, 'u');
+
+/** "12.", "C15.", "#4", "26A)", "No. 3": an item's number beyond doubt. */
+export const LABEL_AT_START =
+  /^(?:(?:#|N[or]\.?) ?\d{1,3}[.):]?|[A-Z]{0,2} ?\d[\dO]{0,2} ?[a-zA-Z]?(?:[.):,]| -)(?!\d\d?\b(?! ?(?:oz|pc|")))|[A-Z]{1,2}-?\d{1,3}(?= )|\d{1,3}[a-f](?= ))\s*/;
+/** "12 Hawaii": an item's number only if its neighbours count along. */
+export const NUMBER_AT_START = new RegExp(
+  String.raw`^(\d{1,3})(?! ?${UNIT}(?!\p{L}))(?: |(?=\p{Lu}|\p{Script=Han}))`,
+  'iu',
+);
+
+const PRICE_THEN_TEXT = new RegExp(
+  String.raw`(?<=\p{L}.*)(?:(?<!\d)${SURE_PRICE}|(?<!\p{L})M ?\.? ?[Pp]\b|[·.] ?\d[\dOo]{1,3}(?= ?·)|(?<=\p{Script=Han}\)? ?)\d{2,4}(?= ?\p{Script=Han}{2}))(?:[ .·|]*)(?=\p{L}{3}|\p{Script=Han}|[A-Z]?\d{1,3}\. ?\p{Lu})`,
+  'gu',
+);
+const NOT_A_NEW_ITEM = /^(?:each|per\b|and\b|for\b|extra\b|k?cal|more\b|F?CFA|EUR)/i;
+
+export function endsInPrice(text: string): boolean {
+  return PRICE_AT_END.test(text);
+}
+
+/** Where text starts again after a price, as when columns touch or short items share a row. */
+export function findPriceBreaks(text: string): number[] {
+  return [...text.matchAll(PRICE_THEN_TEXT)]
+    .map((match) => match.index + match[0].length)
+    .filter((at) => !NOT_A_NEW_ITEM.test(text.slice(at)));
+}
