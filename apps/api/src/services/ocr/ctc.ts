@@ -1,17 +1,17 @@
-/** The recogniser's likeliest classes at each step along a line, best first, and the probability of a space there. */
-export interface Steps {
-  count: number;
-  best: Int32Array;
-  bestProbability: Float32Array;
-  second: Int32Array;
-  secondProbability: Float32Array;
-  spaceProbability: Float32Array;
+/** What the recogniser makes of one step along a line. */
+export interface Step {
+  /** A character, " ", or "" for CTC's blank. */
+  best: string;
+  probability: number;
+  second: string;
+  secondProbability: number;
+  spaceProbability: number;
 }
 
 export interface Character {
   text: string;
   /** The centre, in steps from the start of the crop. */
-  step: number;
+  position: number;
   confidence: number;
   rival?: string;
   /** The probability that a space comes before it. */
@@ -20,51 +20,56 @@ export interface Character {
 
 /** A runner-up below this is noise. */
 const RIVAL_PROBABILITY = 0.02;
+/** Thin letters are dropped far more often than invented, so a letter beats the blank with this share of its odds. */
+const BLANK_HANDICAP = 0.35;
 
-export function rankClasses(probabilities: Float32Array, classes: number): Steps {
-  const count = probabilities.length / classes;
-  const steps: Steps = {
-    count,
-    best: new Int32Array(count),
-    bestProbability: new Float32Array(count),
-    second: new Int32Array(count),
-    secondProbability: new Float32Array(count),
-    spaceProbability: new Float32Array(count),
-  };
-  for (let step = 0; step < count; step++) {
-    const start = step * classes;
-    let [best, second, bestValue, secondValue] = [0, 0, -1, -1];
-    for (let index = 0; index < classes; index++) {
-      const value = probabilities[start + index];
-      if (value <= secondValue) continue;
-      if (value > bestValue) [second, secondValue, best, bestValue] = [best, bestValue, index, value];
-      else [second, secondValue] = [index, value];
-    }
-    steps.best[step] = best;
-    steps.bestProbability[step] = bestValue;
-    steps.second[step] = second;
-    steps.secondProbability[step] = secondValue;
-    steps.spaceProbability[step] = probabilities[start + classes - 1];
-  }
-  return steps;
+/** Returns a function that finds the two likeliest classes of each step. `alphabet` has "" first and " " last. */
+export function stepRanker(alphabet: readonly string[]): (probabilities: Float32Array) => Step[] {
+  // With the common classes first, a search can mostly stop before the thousands of Chinese ones.
+  const rarity = (index: number): number => alphabet[index].codePointAt(0) ?? 0;
+  const order = Int32Array.from(alphabet.keys()).sort((a, b) => rarity(a) - rarity(b));
+
+  return (probabilities) =>
+    Array.from({ length: probabilities.length / alphabet.length }, (_, step) => {
+      const start = step * alphabet.length;
+      let [best, second, probability, secondProbability, unseen] = [0, 0, 0, 0, 1];
+      for (let rank = 0; rank < order.length && unseen > Math.max(secondProbability, RIVAL_PROBABILITY); rank++) {
+        const value = probabilities[start + order[rank]];
+        unseen -= value;
+        if (value <= secondProbability) continue;
+        if (value > probability)
+          [second, secondProbability, best, probability] = [best, probability, order[rank], value];
+        else [second, secondProbability] = [order[rank], value];
+      }
+      const spaceProbability = probabilities[start + alphabet.length - 1];
+      return { best: alphabet[best], probability, second: alphabet[second], secondProbability, spaceProbability };
+    });
 }
 
-/** Greedy CTC decoding. `alphabet` has "" first and " " last. Spaces come back as each character's `space`. */
-export function decodeSteps(steps: Steps, alphabet: readonly string[]): Character[] {
+function handicapBlank(step: Step): Step {
+  const { best, probability, second, secondProbability } = step;
+  if (best !== '' || second.trim() === '' || secondProbability < BLANK_HANDICAP * probability) return step;
+  return { ...step, best: second, probability: secondProbability, second: best, secondProbability: probability };
+}
+
+/** Greedy CTC decoding. Spaces come back as each character's `space`, for the caller to settle. */
+export function decodeSteps(ranked: readonly Step[]): Character[] {
+  const steps = ranked.map(handicapBlank);
   const characters: Character[] = [];
   let space = 0;
-  for (let step = 0; step < steps.count; step++) {
-    const text = alphabet[steps.best[step]];
-    space = Math.max(space, text !== '' && text.trim() === '' ? 1 : steps.spaceProbability[step]);
-    if (text.trim() === '') continue;
+  for (let index = 0; index < steps.length; index++) {
+    const { best: text, spaceProbability } = steps[index];
+    const isSpace = text !== '' && text.trim() === '';
+    space = Math.max(space, isSpace ? 1 : spaceProbability);
+    if (text === '' || isSpace) continue;
 
-    const first = step;
-    let peak = step;
-    while (step + 1 < steps.count && steps.best[step + 1] === steps.best[first]) {
-      if (steps.bestProbability[++step] > steps.bestProbability[peak]) peak = step;
+    const first = index;
+    let peak = steps[index];
+    while (steps[index + 1]?.best === text) {
+      if (steps[++index].probability > peak.probability) peak = steps[index];
     }
-    const character: Character = { text, step: (first + step + 1) / 2, confidence: steps.bestProbability[peak], space };
-    if (steps.secondProbability[peak] >= RIVAL_PROBABILITY) character.rival = alphabet[steps.second[peak]].trim();
+    const character: Character = { text, position: (first + index + 1) / 2, confidence: peak.probability, space };
+    if (peak.secondProbability >= RIVAL_PROBABILITY) character.rival = peak.second.trim();
     characters.push(character);
     space = 0;
   }

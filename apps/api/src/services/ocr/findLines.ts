@@ -1,4 +1,4 @@
-import { median, QUARTER_TURN, type Box } from './geometry';
+import { isLong, median, QUARTER_TURN, type Box } from './geometry';
 import { toImage, type View } from './textMap';
 
 /** Connected cells of the text map, as indices into it. */
@@ -8,14 +8,11 @@ const CELL_THRESHOLD = 0.3 * 255;
 const BLOB_THRESHOLD = 0.5 * 255;
 /** The detector marks a shrunken core of each line. This is the published ratio for growing it back. */
 const UNCLIP_RATIO = 1.6;
-/** A blob this much longer than thick shows its own direction. */
-const ELONGATED = 3;
 
 /** Turns the detector's map into a box for each line, lying within a quarter turn of the view's direction. */
 export function findLines(map: Uint8Array, view: View): Box[] {
   const blobs = findBlobs(map, view.columns).filter((blob) => blob.length >= 8 && meanOf(map, blob) >= BLOB_THRESHOLD);
   const fitted = blobs.map((blob) => fitBox(blob, view.columns, principalAngle(blob, view.columns)));
-  const isLong = (box: Box): boolean => box.width >= ELONGATED * box.height;
   const level = fitted.filter((box) => isLong(box) && Math.abs(box.angle) < QUARTER_TURN / 2);
   const pageAngle = median(
     level,

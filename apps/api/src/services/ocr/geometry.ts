@@ -46,3 +46,17 @@ export function median<T>(
   }
   return 0;
 }
+
+/** Cuts a length into equal whole stretches of about `size`. */
+export function split(length: number, size: number): [from: number, to: number][] {
+  const count = Math.max(1, Math.round(length / size));
+  return Array.from({ length: count }, (_, index) => [
+    Math.round((index * length) / count),
+    Math.round(((index + 1) * length) / count),
+  ]);
+}
+
+/** Whether a box is long enough to show which way its writing runs. */
+export function isLong({ width, height }: Box): boolean {
+  return width >= 3 * height;
+}

@@ -1,8 +1,9 @@
+import { setMaxListeners } from 'node:events';
 import { decodeImage } from '../images/decodeImage';
 import { findOcrModels, type ModelOptions, type OcrModels } from '../models/ocrModels';
 import type { WorkerPool } from '../workers';
-import { boxAround } from './geometry';
-import { tilesOf, viewOf } from './textMap';
+import { createPageSlots } from './pageSlots';
+import { readPage } from './readPage';
 import type { PageText } from './types';
 
 export type { Glyph, PageText, TextLine } from './types';
@@ -13,25 +14,33 @@ export interface TextReader {
   read(image: Buffer, signal?: AbortSignal): Promise<PageText>;
 }
 
+/** Finds the models, downloading them if need be, and loads them in every worker. */
 export async function startTextReader(pool: WorkerPool, options: ModelOptions = {}): Promise<TextReader> {
   const { name, source, files } = await findOcrModels(options);
   await pool.runOnEach('loadOcr', files);
+  // One page more than there are workers keeps them all busy while a page is being decoded.
+  const withSlot = createPageSlots(pool.threads + 1);
+
   return {
     model: { name, source },
-    async read(bytes, signal) {
-      const decoded = await decodeImage(bytes);
-      const image = { ...decoded, data: new Uint8Array(new SharedArrayBuffer(decoded.data.length)) };
-      image.data.set(decoded.data);
-      const view = viewOf(boxAround(image, 0), Math.min(1.5, Math.sqrt(1e6 / (image.width * image.height))));
-      const tiles = await Promise.all(
-        tilesOf(view).map((tile) => pool.run('mapTile', { files, image, view, tile }, { signal })),
-      );
-      const [boxes, quality] = await Promise.all([
-        pool.run('findLines', { view, tiles }),
-        pool.run('measureQuality', image),
-      ]);
-      const lines = await Promise.all(boxes.map((box) => pool.run('readLines', { files, image, boxes: [box] })));
-      return { width: image.width, height: image.height, turns: 0, lines: lines.flat(), ...quality };
-    },
+    read: (bytes, signal) =>
+      withSlot(async (memory) => {
+        const { data, width, height } = await decodeImage(bytes);
+        const shared = new Uint8Array(memory, 0, data.length);
+        shared.set(data);
+
+        // When the caller leaves or one task fails, the page's other tasks leave the queue.
+        const tasks = new AbortController();
+        const cancel = (): void => tasks.abort(signal?.reason);
+        setMaxListeners(0, tasks.signal);
+        signal?.throwIfAborted();
+        signal?.addEventListener('abort', cancel);
+        try {
+          return await readPage(pool, { files, image: { data: shared, width, height } }, tasks.signal);
+        } finally {
+          signal?.removeEventListener('abort', cancel);
+          tasks.abort();
+        }
+      }, signal),
   };
 }

@@ -1,16 +1,10 @@
-import { clamp, median } from './geometry';
+import { split } from './geometry';
 import { scratchFloats, type Planes } from './sample';
 import type { Glyph } from './types';
 
 /** How much ink covers each pixel of a line's crop, from 0 to 1. */
-export interface Ink {
-  crop: Planes;
+export interface Ink extends Planes {
   coverage: Float32Array;
-  /** The rows from the top of the tall letters to the baseline. */
-  top: number;
-  bottom: number;
-  /** The most ink in each column, between those rows. */
-  columns: Float32Array;
 }
 
 const LEVELS = 64;
@@ -45,35 +39,7 @@ export function findInk(crop: Planes): Ink {
     }
   }
 
-  const bands = split(width, 5 * height).map(([from, to]) => letterBand(coverage, width, from, to));
-  const letters = median(
-    bands,
-    (band) => band.bottom - band.top,
-    (band) => band.weight,
-  );
-  const bottom = median(
-    bands,
-    (band) => band.bottom,
-    (band) => band.weight,
-  );
-  const top = Math.max(0, bottom - letters);
-
-  const columns = new Float32Array(width);
-  for (let row = Math.floor(top); row < bottom; row++) {
-    for (let column = 0; column < width; column++) {
-      const value = coverage[row * width + column];
-      if (value > columns[column]) columns[column] = value;
-    }
-  }
-  return { crop, coverage, top, bottom, columns };
-}
-
-function split(length: number, size: number): [from: number, to: number][] {
-  const count = Math.max(1, Math.round(length / size));
-  return Array.from({ length: count }, (_, index) => [
-    Math.round((index * length) / count),
-    Math.round(((index + 1) * length) / count),
-  ]);
+  return { ...crop, coverage };
 }
 
 /** Percentiles of luminance in some columns, and the mean along their top and bottom edges, which is mostly paper. */
@@ -104,51 +70,18 @@ function levelsOf(
   };
 }
 
-/** Finds the baseline and the top of the tall letters in some columns, from the amount of ink in each row. */
-function letterBand(
-  coverage: Float32Array,
-  width: number,
-  from: number,
-  to: number,
-): { top: number; bottom: number; weight: number } {
-  const height = coverage.length / width;
-  const rows = new Float32Array(height);
-  for (let row = 0; row < height; row++) {
-    for (let at = row * width + from; at < row * width + to; at++) rows[row] += coverage[at] * coverage[at];
-  }
-  const middle = rows.subarray(Math.floor(height * 0.35), Math.ceil(height * 0.65));
-  const body = middle.reduce((sum, ink) => sum + ink) / middle.length;
-  if (body === 0) return { top: height * 0.25, bottom: height * 0.75, weight: 0 };
-
-  // Walks outwards until the ink falls below a share of the body's, or rises again into the next line.
-  const edge = (direction: 1 | -1, share: number): number => {
-    let row = Math.floor(height * (0.5 + direction * 0.05));
-    for (; row + direction >= 0 && row + direction < height; row += direction) {
-      const [here, next] = [rows[row], rows[row + direction]];
-      if (next < share * body) return row + 0.5 + direction * clamp((here - share * body) / (here - next || 1), 0, 1);
-      if (here < 0.3 * body && next > 1.5 * here && Math.abs(row - height / 2) > 0.3 * height) break;
-    }
-    return row + 0.5;
-  };
-  // Descenders hold too little ink to pass the first share, and ascenders enough to pass the second.
-  return { bottom: edge(1, 0.35), top: edge(-1, 0.07), weight: body * body };
-}
-
-/** The pen in some columns: its colour, and its width in rows. `aspect` is a column's width over a row's height. */
+/** The colour and the width of the pen strokes in a window of the crop. */
 export function penAt(
-  { crop, coverage, top, bottom }: Ink,
-  from: number,
-  to: number,
-  aspect: number,
+  { data, coverage, width, height }: Ink,
+  { from, to, top, bottom }: Record<'from' | 'to' | 'top' | 'bottom', number>,
 ): Pick<Glyph, 'stroke' | 'ink'> {
-  const { data, width, height } = crop;
   const area = width * height;
   const [left, right] = [Math.max(0, Math.floor(from)), Math.min(width - 1, Math.ceil(to))];
   let [inked, outline, total, red, green, blue] = [0, 0, 1e-9, 0, 0, 0];
   for (let row = Math.max(0, Math.floor(top) - 1); row < Math.min(height - 1, bottom + 1); row++) {
     for (let at = row * width + left; at < row * width + right; at++) {
       const value = coverage[at];
-      const dx = (coverage[at + 1] - value) / aspect;
+      const dx = coverage[at + 1] - value;
       const dy = coverage[at + width] - value;
       inked += value;
       outline += Math.sqrt(dx * dx + dy * dy);

@@ -1,70 +1,73 @@
 import type { RgbImage } from '../images/decodeImage';
 import { decodeSteps, type Character } from './ctc';
+import { describeLine } from './describeLine';
 import { clamp, pointIn, type Box } from './geometry';
-import { findInk, penAt, type Ink } from './ink';
-import type { Recogniser } from './recogniser';
-import { sampleBox } from './sample';
-import type { Glyph, TextLine } from './types';
+import { STEP_COLUMNS, type Detail, type Recogniser } from './recogniser';
+import { sampleBox, scratchFloats } from './sample';
+import { surveyLine, type Survey } from './survey';
+import type { TextLine } from './types';
 
-const CROP_HEIGHT = 48;
-/** The recogniser takes one step for this many columns. */
-const STEP_COLUMNS = 8;
-const MAX_CROP_WIDTH = 3200;
-const SPACE_PROBABILITY = 0.03;
+/** A reading with a letter or digit less likely than this is worth a closer look. */
+const SURE = 0.8;
+/** The fewest and the most strokes that writing has along one height of its box. */
+const STROKES_PER_HEIGHT = { min: 2.5, max: 6.25 };
+/** The least height of a crop, in heights of the letters' body. The detector's box is tighter on large capitals. */
+const MIN_CROP_HEIGHT = 1.55;
+
+const spanBuffer = scratchFloats();
+const cropBuffer = scratchFloats();
 
 export async function readLine(recogniser: Recogniser, image: RgbImage, box: Box): Promise<TextLine> {
-  const steps = Math.round((CROP_HEIGHT * box.width) / box.height / STEP_COLUMNS);
-  const crop = sampleBox(image, box, clamp(steps * STEP_COLUMNS, 2 * STEP_COLUMNS, MAX_CROP_WIDTH), CROP_HEIGHT);
-  const characters = decodeSteps(await recogniser.read(crop), recogniser.alphabet);
-  return describeLine(box, characters, findInk(crop));
+  const survey = surveyLine(image, box);
+  let characters: Character[] = [];
+  for (const detail of recogniser.details) {
+    characters = await readSpans(recogniser, image, survey, detail);
+    if (characters.every(({ text, confidence }) => confidence >= SURE || !/[\p{L}\p{N}]/u.test(text))) break;
+  }
+  return describeLine(survey, characters);
 }
 
-function describeLine(box: Box, characters: readonly Character[], ink: Ink): TextLine {
-  const { width, height } = ink.crop;
-  const columnPx = box.width / width;
-  const rowPx = box.height / height;
-  const centres = characters.map(({ step }) => step * STEP_COLUMNS);
-  const reach = (0.6 * (ink.bottom - ink.top) * rowPx) / columnPx;
-  const start = Math.min(
-    Math.max(
-      0,
-      ink.columns.findIndex((value) => value > 0.5),
-    ),
-    centres[0] ?? width,
+/** Reads a line's spans side by side in one crop. Positions come back as columns of the survey. */
+async function readSpans(
+  recogniser: Recogniser,
+  image: RgbImage,
+  survey: Survey,
+  detail: Detail,
+): Promise<Character[]> {
+  const { box, ink, band, spans } = survey;
+  const { rows } = detail;
+  const strokes = clamp(
+    survey.strokesPerColumn,
+    STROKES_PER_HEIGHT.min / ink.height,
+    STROKES_PER_HEIGHT.max / ink.height,
   );
-  const end = Math.max(ink.columns.findLastIndex((value) => value > 0.5) + 1 || width, centres.at(-1) ?? 0);
-
-  let text = '';
-  const glyphs: Glyph[] = [];
-  characters.forEach(({ text: symbol, confidence, rival, space }, index) => {
-    const centre = centres[index];
-    const pen = penAt(ink, centre - reach, centre + reach, columnPx / rowPx);
-    const glyph = {
-      offset: (centre - start) * columnPx,
-      confidence,
-      spaceBefore: 0,
-      stroke: pen.stroke * rowPx,
-      ink: pen.ink,
-    };
-    const previous = glyphs.at(-1);
-    const spaced = previous && space >= SPACE_PROBABILITY;
-    if (spaced) {
-      text += ' ';
-      glyphs.push({ ...glyph, offset: (previous.offset + glyph.offset) / 2, confidence: space });
-    }
-    text += symbol;
-    glyphs.push({ ...glyph, spaceBefore: previous && !spaced ? space : 0, ...(rival !== undefined && { rival }) });
-    // A few classes are made of several code points.
-    for (let extra = [...symbol].length; extra > 1; extra--) glyphs.push(glyph);
+  let totalSteps = 0;
+  const parts = spans.map((span) => {
+    const steps = Math.max(2, Math.round((span.to - span.from) * strokes * detail.stepsPerStroke));
+    totalSteps += steps;
+    return { ...span, firstStep: totalSteps - steps, steps };
   });
 
-  return {
-    text,
-    confidence: characters.reduce((sum, { confidence }) => sum + confidence, 0) / (characters.length || 1),
-    ...pointIn(box, ((start + end - width) / 2) * columnPx, ((ink.top + ink.bottom - height) / 2) * rowPx),
-    width: (end - start) * columnPx,
-    height: Math.max(1, (ink.bottom - ink.top) * rowPx),
-    angle: box.angle,
-    glyphs,
-  };
+  const width = totalSteps * STEP_COLUMNS;
+  const data = cropBuffer(3 * rows * width);
+  const columnPx = box.width / ink.width;
+  const height = box.height * Math.max(1, (MIN_CROP_HEIGHT * band.body) / ink.height);
+  for (const { from, to, firstStep, steps } of parts) {
+    const centre = pointIn(box, ((from + to - ink.width) / 2) * columnPx, 0);
+    const part = sampleBox(
+      image,
+      { ...box, ...centre, width: (to - from) * columnPx, height },
+      steps * STEP_COLUMNS,
+      rows,
+      spanBuffer,
+    );
+    for (let row = 0; row < 3 * rows; row++) {
+      data.set(part.data.subarray(row * part.width, (row + 1) * part.width), row * width + firstStep * STEP_COLUMNS);
+    }
+  }
+
+  return decodeSteps(await recogniser.read({ data, width, height: rows })).map((character) => {
+    const { from, to, firstStep, steps } = parts.findLast((part) => part.firstStep <= character.position) ?? parts[0];
+    return { ...character, position: from + ((character.position - firstStep) / steps) * (to - from) };
+  });
 }

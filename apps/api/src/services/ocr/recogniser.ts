@@ -1,27 +1,79 @@
-import { readFile } from 'node:fs/promises';
-import onnxProto from 'onnx-proto';
+import { readAlphabet } from '../models/alphabet';
+import { intsOf, makeNode, type Graph } from '../models/graph/graph';
+import { quantise } from '../models/graph/quantise';
+import { readGraph } from '../models/graph/readGraph';
 import type { OcrFiles } from '../models/ocrFolder';
 import { openModel } from '../workers/session';
-import { rankClasses, type Steps } from './ctc';
+import { stepRanker, type Step } from './ctc';
 import type { Planes } from './sample';
 
-export interface Recogniser {
-  alphabet: readonly string[];
-  read(crop: Planes): Promise<Steps>;
+/** How finely a line is shown to the recogniser. Its time grows with both numbers. */
+export interface Detail {
+  rows: number;
+  /** CTC drops letters that get too few steps, so condensed type is stretched and wide type squeezed. */
+  stepsPerStroke: number;
 }
 
+export interface Recogniser {
+  /** Tried in turn until one gives a sure reading. */
+  details: readonly Detail[];
+  read(crop: Planes): Promise<Step[]>;
+}
+
+/** The recogniser takes one step for this many columns. */
+export const STEP_COLUMNS = 8;
+
+const FULL: Detail = { rows: 48, stepsPerStroke: 1.6 };
+const QUICK: Detail = { rows: 32, stepsPerStroke: 1.35 };
+/** PP-OCRv6, known by its alphabet, reads most lines at QUICK and knows when it has not. Older ones do neither. */
+const V6_CLASSES = 18_710;
+
 export async function openRecogniser(files: OcrFiles): Promise<Recogniser> {
-  const bytes = await readFile(files.recogniser);
-  const listed = files.alphabet
-    ? await readFile(files.alphabet, 'utf8')
-    : (onnxProto.onnx.ModelProto.decode(bytes).metadataProps.find(({ key }) => key === 'character')?.value ?? '');
-  const alphabet = ['', ...listed.replace(/\n$/, '').split('\n'), ' '];
-  const model = await openModel(bytes);
+  const graph = await readGraph(files.recogniser);
+  const alphabet = await readAlphabet(files.alphabet, graph.metadata('character'));
+  const quick = alphabet.length === V6_CLASSES && acceptAnyHeight(graph);
+  quantise(graph);
+  // Every line has its own width, so a memory plan for each input size would only pile up.
+  const model = await openModel(graph.encode(), { enableMemPattern: false });
+
+  const [trial] = await model.run(new Float32Array(3 * FULL.rows * 64), [1, 3, FULL.rows, 64]);
+  if (trial.dims.at(-1) !== alphabet.length) {
+    const source = files.alphabet ?? 'its metadata';
+    throw new Error(
+      `${files.recogniser} has ${trial.dims.at(-1)} classes, but the alphabet in ${source} gives ${alphabet.length}.`,
+    );
+  }
+
+  const rank = stepRanker(alphabet);
   return {
-    alphabet,
+    details: quick ? [QUICK, FULL] : [FULL],
     async read({ data, width, height }) {
       const [output] = await model.run(data, [1, 3, height, width]);
-      return rankClasses(output.data as Float32Array, alphabet.length);
+      return rank(output.data as Float32Array);
     },
   };
+}
+
+/** The models were trained on several heights, but exported with a last pooling that fits only 48 rows. */
+function acceptAnyHeight(graph: Graph): boolean {
+  const pool = graph.nodes.find((node) => node.opType === 'AveragePool');
+  if (
+    !pool ||
+    [intsOf(pool, 'kernel_shape'), intsOf(pool, 'strides'), intsOf(pool, 'pads').filter(Boolean)].join(' ') !==
+      '3,2 3,2 '
+  )
+    return false;
+  const row = graph.newName();
+  // From version 18 of the operators, the axes are an input.
+  const mean =
+    graph.opset >= 18
+      ? makeNode('ReduceMean', [pool.input[0], graph.addConstant(BigInt64Array.of(2n))], row)
+      : makeNode('ReduceMean', pool.input, row, { axes: { ints: [2] } });
+  const pairs = { ints: [1, 2] };
+  graph.replace(
+    [pool],
+    [mean, makeNode('AveragePool', [row], pool.output[0], { kernel_shape: pairs, strides: pairs })],
+  );
+  graph.freeInputSize();
+  return true;
 }

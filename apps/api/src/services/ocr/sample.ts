@@ -17,11 +17,15 @@ export function scratchFloats(): (length: number) => Float32Array {
   };
 }
 
-const planesBuffer = scratchFloats();
-
-/** Resamples a box of the image to the given size. The result is valid until the next call. */
-export function sampleBox(image: RgbImage, box: Box, width: number, height: number): Planes {
-  const planes = { data: planesBuffer(3 * width * height), width, height };
+/** Resamples a box of the image to the given size. */
+export function sampleBox(
+  image: RgbImage,
+  box: Box,
+  width: number,
+  height: number,
+  buffer: (length: number) => Float32Array,
+): Planes {
+  const planes = { data: buffer(3 * width * height), width, height };
   // Bilinear sampling skips pixels when it shrinks by more than 2, so then several offset passes are averaged.
   const passes = Math.min(3, Math.ceil(box.height / height / 2));
   for (let row = 0; row < passes; row++) {

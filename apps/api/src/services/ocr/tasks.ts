@@ -1,6 +1,7 @@
 import type { RgbImage } from '../images/decodeImage';
 import type { OcrFiles } from '../models/ocrFolder';
 import { loadOnce, openModel } from '../workers/session';
+import { readGraph } from '../models/graph/readGraph';
 import { findLines } from './findLines';
 import type { Box } from './geometry';
 import { measureQuality } from './quality';
@@ -15,7 +16,9 @@ export interface Page {
   image: RgbImage;
 }
 
-const detectorFor = loadOnce((files: OcrFiles) => openModel(files.detector));
+const detectorFor = loadOnce(async (files: OcrFiles) =>
+  openModel((await readGraph(files.detector)).encode(), { enableMemPattern: false }),
+);
 const recogniserFor = loadOnce(openRecogniser);
 
 /** The steps of reading a page that run in worker threads. */

@@ -1,7 +1,7 @@
 import type { RgbImage } from '../images/decodeImage';
 import type { Model } from '../workers/session';
 import { pointIn, type Box } from './geometry';
-import { sampleBox } from './sample';
+import { sampleBox, scratchFloats } from './sample';
 
 /** A box of the image, and the size in cells at which the detector sees it. */
 export interface View {
@@ -33,6 +33,8 @@ const TILE_CELLS = 300_000;
 /** The detector was trained on ImageNet's normalisation, applied in this order to blue, green and red. */
 const MEANS = [0.485, 0.456, 0.406];
 const DEVIATIONS = [0.229, 0.224, 0.225];
+
+const tileBuffer = scratchFloats();
 
 export function viewOf(box: Box, scale: number): View {
   const cells = (pixels: number): number => Math.max(1, Math.round((pixels * scale) / GRID)) * GRID;
@@ -73,7 +75,7 @@ export async function mapTile(detector: Model, image: RgbImage, view: View, tile
   const height = Math.min(view.rows, tile.top + tile.rows + OVERLAP) - top;
   const box = toImage(view, { x: left + width / 2, y: top + height / 2, width, height, angle: 0 });
 
-  const { data } = sampleBox(image, box, width, height);
+  const { data } = sampleBox(image, box, width, height, tileBuffer);
   for (let plane = 0, at = 0; plane < 3; plane++) {
     const gain = 0.5 / DEVIATIONS[plane];
     const shift = (0.5 - MEANS[plane]) / DEVIATIONS[plane];

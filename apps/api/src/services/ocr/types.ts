@@ -6,7 +6,7 @@ export interface TextLine {
   /** The centre of the line. */
   x: number;
   y: number;
-  /** Along and across the writing. The height is that of the letters, without the detector's margin. */
+  /** Along and across the writing. The height is that of a capital, whichever letters the line has. */
   width: number;
   height: number;
   /** Radians, clockwise on screen from the x axis to the direction of writing. */
