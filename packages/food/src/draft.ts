@@ -25,7 +25,7 @@ export interface Draft {
 
 /** Low where we had to guess what the dish is, or what a platter holds. Only printed calories earn high. */
 function confidenceOf(
-  { basis, head }: Identity,
+  { basis, head, course }: Identity,
   { name, description }: ItemReading,
   styles: readonly StyleId[],
   isMeasured: boolean,
@@ -34,7 +34,8 @@ function confidenceOf(
   if (basis === 'nothing' || basis === 'section' || basis === 'description') return 'low';
   const isOpen = !isMeasured && present(description).filter(({ term }) => term.foodId).length < 3;
   const isVague =
-    styles.includes('combo') || styles.includes('family') || (basis === 'ingredient' && present(name).some(isUnknown));
+    styles.some((style) => style === 'combo' || style === 'platter' || style === 'family') ||
+    (basis === 'ingredient' && (course === 'main' || present(name).some(isUnknown)));
   return isOpen && isVague ? 'low' : 'medium';
 }
 

@@ -1,6 +1,8 @@
 import { isFood, midpoint, type Modification, type PlatePart, type UnrankedDish } from '@menu-calories/core';
 import { findIngredient, nutrientsOf, type Food } from './foods';
 import { capitalise } from './notes';
+import { identify } from './plate/identify';
+import { readItem } from './text/mentions';
 import { isCentrepiece, isCoating, isMeat, kindOf } from './plate/kinds';
 import { roundTo } from './ranges';
 
@@ -28,6 +30,10 @@ const UNCOATED: Readonly<Record<string, string>> = {
 /** Doughs and wrappers that a kitchen cannot serve less of. */
 const STRUCTURAL = /crust|pastry|wrapper|filo|flour$|masa|sponge|paper/i;
 
+const COOKED_IN = /^(?:cream|lightCream|bechamel|coconutMilk|coconutCream)$|paste|base$|masala|marinade/i;
+const SERVED_WITH = /whippedCream|sourCream|chocolateSauce|syrup|croutons|bread$|baguette|crackers|tortillaChips/i;
+const MEATLESS = /veg|tofu|paneer|plant/i;
+
 const take = (part: Part, share: number) => ({ ingredientId: part.ingredientId, grams: -part.grams * share });
 const kcalDeltaOf = (change: Change) => nutrientsOf(change.grams).kcal;
 
@@ -52,6 +58,7 @@ function lighten(part: Part, plate: readonly Part[]): Change | undefined {
     return { label: 'Lettuce wrap instead of the bun', grams: [take(part, 1), { ingredientId: 'lettuce', grams: 50 }] };
   switch (food.role) {
     case 'sauce':
+      if (COOKED_IN.test(food.id)) return { label: `Ask for less ${name}`, grams: [take(part, 0.5)] };
       return {
         label: part.grams > 110 ? `Leave half the ${name}` : `${capitalise(name)} on the side, and use half`,
         grams: [take(part, 0.5)],
@@ -61,7 +68,9 @@ function lighten(part: Part, plate: readonly Part[]): Change | undefined {
     case 'cookingFat':
       return { label: `Ask for less ${name}`, grams: [take(part, 0.5)] };
     case 'topping':
-      return { label: `Leave off the ${name}`, grams: [take(part, 1)] };
+      return isMeat(food)
+        ? { label: `Go light on the ${name}`, grams: [take(part, 0.5)] }
+        : { label: `Leave off the ${name}`, grams: [take(part, 1)] };
     case 'base':
     case 'side':
       if (STRUCTURAL.test(food.id))
@@ -84,22 +93,26 @@ function lighten(part: Part, plate: readonly Part[]): Change | undefined {
 }
 
 /** More of the dish's own protein, or one that holds no excluded food. */
-function moreProtein(protein: Part | undefined, plate: readonly Part[]): Change {
+function moreProtein(dish: UnrankedDish, protein: Part | undefined, plate: readonly Part[]): Change {
   if (protein && !isCoating(protein.food)) {
     return {
       label: `Extra ${protein.name}`,
       grams: [{ ingredientId: protein.ingredientId, grams: Math.min(90, protein.grams / 2) }],
     };
   }
-  return plate.some((part) => isMeat(part.food))
-    ? { label: 'Add grilled chicken', grams: [{ ingredientId: 'chickenBreast', grams: 85 }] }
-    : { label: 'Add tofu', grams: [{ ingredientId: 'tofu', grams: 100 }] };
+  const isMeatless = !plate.some((part) => isMeat(part.food)) && MEATLESS.test(`${dish.name} ${dish.section ?? ''}`);
+  return isMeatless
+    ? { label: 'Add chickpeas or beans', grams: [{ ingredientId: 'chickpeas', grams: 100 }] }
+    : { label: 'Add grilled chicken', grams: [{ ingredientId: 'chickenBreast', grams: 85 }] };
 }
 
 function chooseChanges(dish: UnrankedDish, plate: readonly Part[], remainingKcal: number): Change[] {
   const protein = plate.find((part) => isCentrepiece(part.food));
   const excess = midpoint(dish, 'kcal') - remainingKcal;
-  const lighter = dish.course === 'dessert' ? [] : plate.flatMap((part) => lighten(part, plate) ?? []);
+  // Desserts and soups are made ahead, so only what is served with them can change.
+  const isMadeAhead = dish.course === 'dessert' || identify(readItem(dish)).family === 'soup';
+  const adjustable = isMadeAhead ? plate.filter(({ food }) => SERVED_WITH.test(food.id)) : plate;
+  const lighter = adjustable.flatMap((part) => lighten(part, plate) ?? []);
   if (excess > 0 && protein && !isCoating(protein.food) && protein.grams >= 150) {
     lighter.push({ label: `Save a third of the ${protein.name} for later`, grams: [take(protein, 1 / 3)] });
   }
@@ -113,7 +126,7 @@ function chooseChanges(dish: UnrankedDish, plate: readonly Part[], remainingKcal
   const chosen = savings.slice(0, MIN_CHANGES);
   const left = () => chosen.reduce((kcal, change) => kcal + kcalDeltaOf(change), excess);
   while (left() > 0 && chosen.length < Math.min(MAX_CHANGES, savings.length)) chosen.push(savings[chosen.length]);
-  const extra = moreProtein(protein, plate);
+  const extra = moreProtein(dish, protein, plate);
   const savesProtein = chosen.some((change) => change.grams[0].ingredientId === extra.grams[0].ingredientId);
   if (dish.course === 'main' && chosen.length < MAX_CHANGES && !savesProtein && left() + kcalDeltaOf(extra) <= 0)
     chosen.push(extra);

@@ -10,6 +10,7 @@ export const MAX_NOTES = 3;
 /** Cooks differ more over sauce and fat than over anything else. */
 const SAUCE_SPREAD = 0.45;
 const WORTH_A_NOTE_KCAL = 60;
+const LIST = new Intl.ListFormat('en-GB');
 
 export const capitalise = (text: string): string => text[0].toUpperCase() + text.slice(1);
 const aboutGrams = ({ grams, food }: PlateItem) =>
@@ -19,7 +20,8 @@ const richest = (items: readonly PlateItem[]) => items.toSorted((a, b) => kcalOf
 function sidesNote(items: readonly PlateItem[]): string | undefined {
   const sides = richest(items.filter(({ origin }) => origin === 'usualSide'));
   if (sides.length === 0) return undefined;
-  const names = new Intl.ListFormat('en-GB').format(sides.slice(0, 3).map(({ food }) => food.name));
+  const named = sides.filter(({ food }) => food.role !== 'cookingFat');
+  const names = LIST.format((named.length > 0 ? named : sides).slice(0, 3).map(({ food }) => food.name));
   return `Includes the usual ${names}, about ${Math.max(5, roundTo(totalKcal(sides), 10))} kcal`;
 }
 
@@ -34,10 +36,16 @@ export function plateNotes(items: readonly PlateItem[]): string[] {
     if (isCoating(item.food) && role !== 'protein') return `The fried coating adds ${least}–${most} kcal`;
     if (role === 'sauce' || role === 'cookingFat' || role === 'cheese')
       return `Allows ${least}–${most} kcal for ${name === 'oil' ? 'cooking oil' : name}`;
-    return role !== 'protein' || item === protein || isSide(item) ? `Assumed ${aboutGrams(item)}` : [];
+    return (role !== 'protein' && role !== 'topping') || item === protein || isSide(item)
+      ? `Assumed ${aboutGrams(item)}`
+      : [];
   });
-  const assumed =
-    notes.find((note) => note.startsWith('Assumed')) ?? `Assumed ${aboutGrams(open[0] ?? richest(items)[0])}`;
+  const measured = items.find((item) => item.measured && item.food.role === 'protein');
+  const weight = items.reduce((sum, item) => sum + (isSide(item) ? 0 : item.grams), 0);
+  const assumed = measured
+    ? `Taken as ${aboutGrams(measured)} once cooked`
+    : (notes.find((note) => note.startsWith('Assumed')) ??
+      `Assumed a serving of about ${Math.max(10, roundTo(weight, 10))} g`);
   const varied = notes.find((note) => !note.startsWith('Assumed'));
   return [sidesNote(items), assumed, varied].flatMap((note) => note ?? []);
 }

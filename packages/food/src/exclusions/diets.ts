@@ -1,5 +1,7 @@
 import type { ExclusionKey } from '@menu-calories/core';
-import { isFoodMention, type Field, type ItemReading, type Mention } from '../text/mentions';
+import { getFood } from '../foods';
+import { isMeat } from '../plate/kinds';
+import { isFoodMention, present, type Field, type ItemReading, type Mention } from '../text/mentions';
 import type { MarkReading } from './marks';
 
 export interface DietClaims {
@@ -45,9 +47,17 @@ export function readDiets(
   marks: MarkReading,
 ): DietClaims {
   const byName = claimedIn([name, otherName]);
+  // A code beside a name that says meat or fish was misread, or means that the kitchen can adapt the dish.
+  const namesMeat = present(name).some(
+    (mention) =>
+      !mention.imitation && mention.choice === undefined && mention.term.foodId && isMeat(getFood(mention.term.foodId)),
+  );
+  const marked = marks.diets
+    .filter((diet) => !(namesMeat && diet.rulesOut.includes('seafood')))
+    .flatMap((diet) => diet.rulesOut);
   const elsewhere = claimedIn([description, section, ...notes, ...marks.meanings]);
   return {
     byName: new Set(byName),
-    ruledOut: new Set([...byName, ...elsewhere, ...marks.diets.flatMap((diet) => diet.rulesOut)]),
+    ruledOut: new Set([...byName, ...elsewhere, ...marked]),
   };
 }

@@ -1,17 +1,17 @@
-import { EXCLUSION_KEYS, type ExclusionKey } from '@menu-calories/core';
+import type { ExclusionKey } from '@menu-calories/core';
 import { getFood } from '../foods';
 import { foodOf } from '../plate/head';
 import { lexicon } from '../text/lexicon';
-import type { Field, Mention } from '../text/mentions';
+import { isShakyGuess, type Field, type Mention } from '../text/mentions';
 import { wordsOf, type Phrase } from '../text/phrases';
 import { HAS_CJK } from '../text/tokenize';
-import type { Evidence } from './evidence';
+import { possibleEvidence, type Evidence } from './evidence';
 
 /** The keys that a phrase means, and whether surely. Inside a longer phrase, only what is sure counts. */
 function keysOf(match: Phrase, owner: Mention): { key: ExclusionKey; sure: boolean; reason?: string }[] {
   const isWhole = match.start === owner.start && match.end === owner.end;
   const bare = (match.term.allergens ?? [])
-    .filter(({ unsure }) => isWhole || !unsure || !owner.term.foodId)
+    .filter(({ unsure }) => !unsure || isWhole || !(owner.term.foodId ?? owner.term.dish))
     .map(({ key, unsure }) => ({ key, sure: !unsure }));
   const food = foodOf(match);
   // The ingredient table knows what its own compounds hold, and a dish's name may use a food's name loosely.
@@ -22,11 +22,10 @@ function keysOf(match: Phrase, owner: Mention): { key: ExclusionKey; sure: boole
     match.end - match.start === 1 &&
     !HAS_CJK.test(owner.words);
   if (!food || !(isWhole || isInsideDish)) return bare;
-  const possible = isWhole
-    ? EXCLUSION_KEYS.flatMap((key) =>
-        food.mayContain[key] ? { key, sure: false, reason: `${food.name}: ${food.mayContain[key]}` } : [],
-      )
-    : [];
+  const possible =
+    isWhole && !isShakyGuess(owner)
+      ? possibleEvidence(food.mayContain).map((found) => ({ ...found, reason: `${food.name}: ${found.reason}` }))
+      : [];
   const held =
     isWhole || !owner.term.dish?.swap || food.role !== 'protein' || Object.hasOwn(owner.term.dish.parts, food.id)
       ? food.contains
@@ -50,34 +49,38 @@ function isQualified({ field, at }: Mention, key: ExclusionKey): boolean {
  * the bare word, which always counts.
  */
 export function printedEvidence(field: Field): (Evidence & { mention: Mention })[] {
-  const owners = field.mentions.flatMap((mention) => Array<Mention>(mention.end - mention.start).fill(mention));
-  return field.matches.flatMap((match) => {
-    const mention = owners[match.start];
-    if ((mention.absent && match.end <= mention.end) || (mention.term.diet && !mention.hedged)) return [];
-    return keysOf(match, mention).flatMap(({ key, sure, reason }) => {
-      const covering = field.clearances.filter(
-        (span) => span.key === key && span.start <= match.start && match.end <= span.end,
-      );
-      if (covering.some((span) => !span.unsure) || isQualified(mention, key) || mention.term.diet) return [];
-      const words = wordsOf(field, match);
-      const shown = HAS_CJK.test(words) && match.term.foodId ? `${words} (${getFood(match.term.foodId).name})` : words;
-      const guessed = field.tokens.slice(match.start, match.end).some((token) => token.guessed);
-      const doubt = mention.choice
-        ? `${shown} is one of the choices`
-        : mention.hedged
-          ? `the menu warns of ${shown}`
-          : guessed
-            ? `a word that may be "${words}"`
-            : undefined;
-      return {
-        key,
-        sure: sure && !doubt && covering.length === 0,
-        reason: doubt ?? reason ?? (sure ? shown : `the menu says "${words}"`),
-        printed: sure,
-        mention,
-      };
+  const owners = new Array<Mention>(field.tokens.length);
+  for (const mention of field.mentions) owners.fill(mention, mention.start, mention.end);
+  return field.matches
+    .filter(({ term }) => term.allergens ?? term.foodId)
+    .flatMap((match) => {
+      const mention = owners[match.start];
+      if ((mention.absent && match.end <= mention.end) || (mention.term.diet && !mention.hedged)) return [];
+      return keysOf(match, mention).flatMap(({ key, sure, reason }) => {
+        const covering = field.clearances.filter(
+          (span) => span.key === key && span.start <= match.start && match.end <= span.end,
+        );
+        if (covering.some((span) => !span.unsure) || isQualified(mention, key) || mention.term.diet) return [];
+        const words = wordsOf(field, match);
+        const shown =
+          HAS_CJK.test(words) && match.term.foodId ? `${words} (${getFood(match.term.foodId).name})` : words;
+        const guessed = field.tokens.slice(match.start, match.end).some((token) => token.guessed);
+        const doubt = mention.choice
+          ? `${shown} is one of the choices`
+          : mention.hedged
+            ? `the menu warns of ${shown}`
+            : guessed
+              ? `a word that looks like "${words}"`
+              : undefined;
+        return {
+          key,
+          sure: sure && !doubt && covering.length === 0,
+          reason: doubt ?? reason ?? (sure ? shown : `the menu says "${words}"`),
+          printed: sure,
+          mention,
+        };
+      });
     });
-  });
 }
 
 let allergenKeys: [string, ExclusionKey][] | undefined;
@@ -90,5 +93,5 @@ export function cutOffEvidence(field: Field): Evidence[] {
     (term.allergens ?? []).map((group): [string, ExclusionKey] => [key, group.key]),
   );
   const keys = new Set(allergenKeys.filter(([word]) => word.startsWith(last)).map(([, key]) => key));
-  return [...keys].map((key) => ({ key, sure: false, reason: `the text is cut off at "${last}…"`, printed: true }));
+  return [...keys].map((key) => ({ key, sure: false, reason: `the text is cut off at "${last}…"` }));
 }

@@ -113,12 +113,12 @@ function rank(head: Head, all: readonly Head[]): number {
         other.mention.clause === mention.clause &&
         other.mention.zone === mention.zone &&
         other.course !== 'drink' &&
-        (!other.weak || other.course === 'side'),
+        (!other.weak || other.course === 'dessert' || foodOf(other)?.role === 'base'),
     );
     const flavours =
       !isLast ||
       all.some((other) => namesCentrepiece(other.mention)) ||
-      (linkBefore('of') && earlier.some((other) => !other.weak));
+      (linkBefore('of') && earlier.some((other) => other.course !== 'drink' && foodOf(other)?.role !== 'liquid'));
     const closesName = !all.some((other) => other.mention.at > mention.at && other.mention.zone === 'head');
     score = flavours ? 2 : closesName && (term.family ?? !earlier.some((other) => !other.weak)) ? 45 : 19;
   }
@@ -176,5 +176,7 @@ export function headingHeads(section: Field): Head[] {
     )
       lists.at(-1)!.push(head);
   }
-  return lists.flatMap((list) => list.at(-1) ?? []);
+  return lists.flatMap(
+    (list) => list.findLast(({ family }) => family && FAMILIES[family].carrier) ?? list.at(-1) ?? [],
+  );
 }

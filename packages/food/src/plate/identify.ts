@@ -89,7 +89,7 @@ function fromHead(head: Head, basis?: Basis): Omit<Identity, 'course'> {
 }
 
 const hasBase = (entry: DishEntry) => Object.keys(entry.parts).some((id) => getFood(id).role === 'base');
-const isAlcoholic = (entry: DishEntry) => Object.keys(entry.parts).some((id) => /spirit|liqueur|wine/i.test(id));
+const isAlcoholic = (entry: DishEntry) => Object.keys(entry.parts).some((id) => /spirit|liqueur|wine|sake/i.test(id));
 const isSavoury = (mention: Mention) => {
   const food = foodOf(mention);
   return Boolean(food && (isCentrepiece(food) || food.role === 'cheese' || food.role === 'side'));
@@ -101,7 +101,10 @@ const listedAlone = (section: Field) => present(section).filter(({ term }) => te
 function yieldsToHeading(head: Head, heading: Head): boolean {
   const { entry } = fromHead(head);
   if (heading.course === 'drink')
-    return head.weak || (entry.course === 'dessert' && heading.family !== 'hotDrink' && heading.family !== 'softDrink');
+    return (
+      (head.weak && !hasBase(entry) && foodOf(head)?.role !== 'side') ||
+      (entry.course === 'dessert' && heading.family !== 'hotDrink' && heading.family !== 'softDrink')
+    );
   if (entry.course === 'drink')
     return !head.term.family || head.term.family === 'cocktail' ? isAlcoholic(entry) : false;
   if (head.weak) {
@@ -160,7 +163,7 @@ function findDish({ name, otherName, description, section }: ItemReading): Omit<
   }
   const misfits =
     head?.weak &&
-    (course === 'drink' ||
+    ((course === 'drink' && food?.role !== 'base' && food?.role !== 'side') ||
       (course === 'dessert' &&
         head.course !== 'dessert' &&
         food?.role !== 'fruit' &&
@@ -184,9 +187,9 @@ function courseOf({ entry, head, basis }: Omit<Identity, 'course'>, { name, sect
   if (own === 'drink') return headingCourse(section) === 'extra' ? 'extra' : own;
   const [first, second] = name.mentions;
   const isAddOn =
-    first?.term.link === 'addOn' ||
+    (first?.term.link === 'addOn' && (first.words !== 'sub' || second?.term.foodId)) ||
     first?.words === '+' ||
-    (first?.words === 'extra' && second?.term.foodId && head?.weak);
+    (first?.words === 'extra' && second?.term.foodId && head?.weak && !/crisp|spicy|hot/.test(second.words));
   const listed = present(section).flatMap(({ term: { family } }) => (family && isCourse(family) ? family : []));
   const isMeal = basis !== 'ingredient' && head && !head.weak && own === 'main';
   if (isAddOn || (headingCourse(section) === 'extra' && !isMeal)) return 'extra';

@@ -1,5 +1,6 @@
 import type { Course } from '@menu-calories/core';
-import { FAMILIES } from '../words/families';
+import { getFood } from '../foods';
+import { FAMILIES, isCourse } from '../words/families';
 import type { Term } from './lexicon';
 import { namesFood, parseText, type ParsedText } from './phrases';
 
@@ -36,16 +37,22 @@ export function assessFoodText(text: string): FoodTextAssessment {
   };
 }
 
+function courseUnder({ family, dish, style, diet, foodId }: Term): Course | undefined {
+  if (family) return FAMILIES[family].course;
+  if (style === 'starter' || style === 'side') return style;
+  return dish?.course ?? (diet || (foodId && getFood(foodId).role === 'protein') ? 'main' : undefined);
+}
+
 /** The course of a parsed heading. Where it lists food beside drinks or extras, the food decides. */
 export function headingCourse({ phrases }: ParsedText): Course | undefined {
-  const lists: Course[][] = [[]];
+  const lists: Term[][] = [[]];
   for (const { term } of phrases) {
     if (term.link === 'with') break;
     if (term.link === 'and' || term.link === 'or') lists.push([]);
-    const course = term.family ? FAMILIES[term.family].course : term.dish?.course;
-    if (course) lists.at(-1)!.push(course);
+    if (courseUnder(term)) lists.at(-1)!.push(term);
   }
-  const courses = lists.flatMap((list) => list.at(-1) ?? []);
+  const isCarrier = ({ family }: Term) => family && (FAMILIES[family].carrier ?? isCourse(family));
+  const courses = lists.flatMap((list) => courseUnder(list.findLast(isCarrier) ?? list.at(-1) ?? {}) ?? []);
   return courses.find((course) => course !== 'drink' && course !== 'extra') ?? courses[0];
 }
 

@@ -11,6 +11,8 @@ import { HAS_CJK, normalise, splitTokens } from './tokenize';
 
 /** Everything that one word or phrase can mean. */
 export interface Term {
+  /** Our tables write it as more than one word. */
+  spaced?: true;
   dish?: DishEntry;
   foodId?: string;
   family?: FamilyId;
@@ -31,8 +33,15 @@ export interface Lexicon {
   terms: Map<string, Term>;
   /** Every key that a longer phrase starts with. */
   openings: Set<string>;
-  /** The stem of every word that we know. */
-  stems: Set<string>;
+  /** The stem of every word that we know, and how many phrases use it. */
+  stems: Map<string, number>;
+}
+
+/** Every term has every key, in one order, which keeps reading them fast. */
+export function blankTerm(): Term {
+  const no = undefined;
+  // prettier-ignore
+  return { spaced: no, dish: no, foodId: no, family: no, style: no, link: no, unit: no, diet: no, plain: no, allergens: no, lookalikeOf: no, material: no, product: no };
 }
 
 type Source = [phrases: string, define: (term: Term) => void];
@@ -78,17 +87,21 @@ function grammarSources(): Source[] {
 function build(): Lexicon {
   const terms = new Map<string, Term>();
   const openings = new Set<string>();
-  const stems = new Set(splitTokens(OTHER_WORDS).map((token) => token.stem));
+  const stems = new Map(splitTokens(OTHER_WORDS).map((token) => [token.stem, 0]));
   for (const [phrases, define] of [...foodSources(), ...grammarSources()]) {
     let key = '';
+    let spaced = false;
     for (const token of splitTokens(`${normalise(phrases)},`)) {
       if (token.kind !== 'mark') {
-        openings.add(key);
-        stems.add(token.stem);
+        spaced = key !== '';
+        if (spaced) openings.add(key);
+        stems.set(token.stem, (stems.get(token.stem) ?? 0) + 1);
         key += token.stem;
       } else if (token.text === ',' && key) {
-        if (!terms.has(key)) terms.set(key, {});
-        define(terms.get(key)!);
+        const term = terms.get(key) ?? blankTerm();
+        terms.set(key, term);
+        if (spaced) term.spaced = true;
+        define(term);
         key = '';
       }
     }
@@ -100,6 +113,13 @@ let built: Lexicon | undefined;
 
 export function lexicon(): Lexicon {
   return (built ??= build());
+}
+
+const COMMON_USES = 4;
+
+/** A misread word is taken for a short word only if that is a common one: "tiempo" is not the Filipino "liempo". */
+export function isLikelyWord(stem: string): boolean {
+  return stem.length >= 8 || (lexicon().stems.get(stem) ?? 0) >= COMMON_USES;
 }
 
 let words: Set<string> | undefined;

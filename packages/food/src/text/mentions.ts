@@ -95,9 +95,24 @@ function markAddOns(sentence: readonly Mention[]): void {
       const served = sentence.findIndex((later, j) => j > i && later.term.link === 'servedWith');
       const scope = sentence.slice(i, served < 0 ? undefined : served);
       const lastPrice = scope.findLastIndex((_, j) => isPrice(i + j));
-      const opensClause = i === 0 || isMark(sentence[i - 1], ',(:+');
+      const opensClause =
+        i === 0 ||
+        isMark(sentence[i - 1], ',(:+') ||
+        (mention.words === 'add' &&
+          !/^(?:we|they|then|and|to|chef)/.test(sentence[i - 1].words) &&
+          isFoodMention(sentence[i - 1]));
       const clauseEnd = scope.findIndex((later) => isMark(later, i === 0 ? ')' : ',)'));
-      const length = lastPrice > 0 ? lastPrice : opensClause ? (clauseEnd < 0 ? scope.length : clauseEnd) : 0;
+      // Inside a clause ("we add bacon to it", "a sub with ham") only a price close by makes it an offer, as the dish's own may follow.
+      const isPriced =
+        lastPrice > 0 &&
+        (opensClause || (mention.words !== 'sub' && scope.slice(0, 4).some((_, j) => isMark(scope[j], '$+'))));
+      const unpriced = opensClause && mention.words !== 'sub' ? (clauseEnd < 0 ? scope.length : clauseEnd) : 0;
+      // The last of a priced list may have lost its price.
+      const endsInOne =
+        scope.length - lastPrice <= 3 &&
+        scope.slice(1, lastPrice).some((later) => isMark(later, ',')) &&
+        !scope.slice(lastPrice).some(({ term }) => term.link === 'with');
+      const length = isPriced ? (endsInOne ? scope.length : lastPrice) : unpriced;
       for (const offered of scope.slice(0, length)) offered.absent = 'addOn';
     } else if (isMark(mention, '+') && isPrice(i + 1)) {
       const priced = sentence[i - (isMark(sentence[i - 1], '(') ? 2 : 1)];
@@ -143,14 +158,18 @@ function markChoices(sentence: readonly Mention[]): void {
 }
 
 export function readField(kind: FieldKind, text = ''): Field {
+  const { tokens, matches, phrases } = parseText(text, kind === 'name');
   const field: Field = {
-    ...parseText(text, kind === 'name'),
+    tokens,
+    matches,
+    phrases,
     kind,
     mentions: [],
     clearances: [],
     cutOff: /(?:…|\.\.)\s*$/.test(text.slice(-8)),
   };
   if (field.cutOff) field.lastWord = tokenize(text.slice(-40)).findLast((token) => token.kind === 'word')?.text;
+  if (tokens.length === 0) return field;
   let zone: Mention['zone'] = 'head';
   let clause = 0;
   field.mentions = field.phrases.map((phrase, at) => {
@@ -158,8 +177,23 @@ export function readField(kind: FieldKind, text = ''): Field {
     if (phrase.term.link === 'servedWith') zone = 'side';
     else if (phrase.term.link === 'with' && zone === 'head' && at > 0) zone = 'with';
     else if (words === '.' && zone === 'side') zone = 'with';
-    if (/^[,.;:()]$/.test(words)) clause++;
-    return { ...phrase, field, at, words, zone, clause };
+    if (words.length === 1 && ',.;:()'.includes(words)) clause++;
+    // Every mention has every key, in one order, which keeps reading them fast.
+    const { start, end, term } = phrase;
+    return {
+      start,
+      end,
+      term,
+      field,
+      at,
+      words,
+      zone,
+      clause,
+      absent: undefined,
+      choice: undefined,
+      hedged: false,
+      imitation: false,
+    };
   });
   for (const sentence of splitSentences(field.mentions)) {
     const offers = sentence.some(({ term }) => term.link === 'optional');

@@ -1,4 +1,4 @@
-import { lexicon, type Term } from './lexicon';
+import { blankTerm, isLikelyWord, lexicon, type Term } from './lexicon';
 import { repairTokens } from './repair';
 import { HAS_CJK, tokenize, type Token } from './tokenize';
 
@@ -19,7 +19,19 @@ export interface ParsedText {
 
 /** Longer text is not a menu item, and is read only this far. */
 export const MAX_TEXT_LENGTH = 2000;
-export const NO_MEANING: Term = {};
+export const NO_MEANING = blankTerm();
+
+/** OCR splits words, but "poire au" is not "poireau". An allergen gets the benefit of the doubt. */
+function canBeOneWord(tokens: readonly Token[], term: Term): boolean {
+  if (!isLikelyWord(tokens.map((token) => token.stem).join('')) && tokens.some((token) => token.text.length < 3))
+    return false;
+  const parts = tokens.map((token) => lexicon().terms.get(token.stem));
+  return (
+    parts.some((part) => !part) ||
+    parts.every((part) => !part?.link && part?.plain !== 'filler') ||
+    Boolean(term.allergens)
+  );
+}
 
 function findMatches(tokens: readonly Token[]): Phrase[] {
   const { terms, openings } = lexicon();
@@ -29,7 +41,8 @@ function findMatches(tokens: readonly Token[]): Phrase[] {
     for (let end = start + 1; end <= tokens.length && tokens[end - 1].kind !== 'mark'; end++) {
       key += tokens[end - 1].stem;
       const term = terms.get(key);
-      if (term) matches.push({ start, end, term });
+      if (term && (end === start + 1 || term.spaced || canBeOneWord(tokens.slice(start, end), term)))
+        matches.push({ start, end, term });
       // One word beyond a dead end is tried, as a space may have split a word: "cole slaw".
       if (end > start + 1 && !openings.has(key)) break;
     }
@@ -56,6 +69,7 @@ function hidesSize(tokens: readonly Token[], { start, end }: Phrase): boolean {
 }
 
 export function parseText(text: string, isName = false): ParsedText {
+  if (!text) return { tokens: [], matches: [], phrases: [] };
   const tokens = repairTokens(tokenize(text.slice(0, MAX_TEXT_LENGTH)));
   const matches = findMatches(tokens).filter((match) => !(isName && hidesSize(tokens, match)));
   const owners = new Array<Phrase | undefined>(tokens.length).fill(undefined);
@@ -72,6 +86,7 @@ export function parseText(text: string, isName = false): ParsedText {
 
 /** The words of a phrase, to show to a diner. */
 export function wordsOf({ tokens }: ParsedText, { start, end }: Phrase): string {
+  if (end === start + 1) return tokens[start].text;
   const words = tokens.slice(start, end).map((token) => token.text);
   return words.join(HAS_CJK.test(words[0]) ? '' : ' ');
 }

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { isEnglish } from './english';
-import { lexicon } from './lexicon';
+import { isLikelyWord, lexicon } from './lexicon';
 import { stemOf, wordToken, type Token } from './tokenize';
 
 const LONGEST_WORD = 60;
@@ -33,12 +33,12 @@ function buildIndex(): RepairIndex {
   const { stems, terms } = lexicon();
   const byShape = new Map<string, string>();
   const byEnd = new Map<string, string[]>();
-  const long = [...stems].filter((stem) => stem.length >= 4);
+  const long = [...stems.keys()].filter((stem) => stem.length >= 4);
   // Allergen words come first, so that they win a tie.
   for (const stem of new Set([...long.filter((word) => terms.get(word)?.allergens), ...long])) {
     const shape = shapeOf(stem);
     if (!byShape.has(shape)) byShape.set(shape, stem);
-    for (const end of endsOf(stem)) {
+    for (const end of isLikelyWord(stem) || (stem.length === 7 && terms.get(stem)?.allergens) ? endsOf(stem) : []) {
       if (!byEnd.has(end)) byEnd.set(end, []);
       byEnd.get(end)!.push(stem);
     }
@@ -52,7 +52,6 @@ function isTransposed(a: string, b: string): boolean {
 }
 
 function nearestStem(stem: string, { byEnd }: RepairIndex): string | undefined {
-  if (stem.length < 5) return undefined;
   const allowed = stem.length >= 10 ? 2 : 1;
   const { terms } = lexicon();
   let best: { stem: string; cost: number } | undefined;
@@ -63,7 +62,7 @@ function nearestStem(stem: string, { byEnd }: RepairIndex): string | undefined {
     if (edits > allowed) continue;
     const term = terms.get(candidate);
     // Five letters are too few to guess from, except where a miss would hide an allergen.
-    if (stem.length === 5 && candidate.length === 5 && !term?.allergens) continue;
+    if (stem.length <= 5 && candidate.length === 5 && !term?.allergens) continue;
     // A first letter is seldom the wrong one in a short word.
     if (stem.length < 7 && stem[0] !== candidate[0] && !term?.allergens) continue;
     const cost = edits - (term?.allergens ? 0.4 : term ? 0.2 : 0);
@@ -138,6 +137,7 @@ function repair(token: Token): Token[] {
     (piece) =>
       piece.text.length >= 5 ||
       (namesAllergen(piece) &&
+        isLikelyWord(stemOf(piece.text)) &&
         text.length >= piece.text.length + 3 &&
         (text.startsWith(piece.text) || text.endsWith(piece.text))),
   );

@@ -15,6 +15,7 @@ export interface Clearance {
 
 /** Finds the compounds in a field, and marks the mentions that are imitations. */
 export function markSubstitutes(field: Field): void {
+  if (!field.matches.some(({ term }) => term.lookalikeOf ?? term.product)) return;
   const startingAt = new Map<number, Phrase[]>();
   for (const match of field.matches) {
     if (!startingAt.has(match.start)) startingAt.set(match.start, []);

@@ -26,7 +26,7 @@ const SIMPLIFIED = new Map(VARIANT_PAIRS.match(/../gu)?.map((pair) => [pair[0], 
 /** Plurals that mean something other than their singular. */
 const PLURAL_ONLY = new Set(
   `fries greens chips sides mains sweets starters appetizers appetisers apps snacks tapas extras toppings sauces dressings salsas entrees
-  plates specials dinners puddings treats breads reds spirits shots bubbles grills subs bites wings brats pates peppers pastas paste molhos
+  plates specials dinners puddings treats breads reds spirits shots bubbles grills subs bites wings favorites favourites classics signatures brats pates peppers pastas paste molhos
   mais pois frais gras cas bas plats pains panes carnes glaces addons ons supplements upgrades sharers shareables sticks tips`.split(
     /\s+/,
   ),

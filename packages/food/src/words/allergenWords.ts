@@ -15,7 +15,7 @@ export const ALLERGEN_WORDS: readonly AllergenWords[] = [
     key: 'pork',
     like: 'pork',
     words: `pork, pig, piggy, piglet, hog, swine, boar, porker, kurobuta, berkshire, duroc, mangalitsa, iberico, iberica,
-      porchetta, gammon, cerdo, puerco, cochino, cochinillo, cochinita, lechon, lechona, chancho, marrano, gorrino, pernil,
+      porchetta, gammon, papada, cerdo, puerco, cochino, cochinillo, cochinita, lechon, lechona, chancho, marrano, gorrino, pernil,
       jabali, carnitas, al pastor, porc, cochon, cochonnaille, porcelet, sanglier, echine, maiale, maialino, suino,
       cinghiale, porcetto, porceddu, arista, schwein, schweine, schweins, spanferkel, ferkel, kassler, kasseler, eisbein,
       haxe, haxn, schaufele, krustenbraten, porco, leitao, javali, porcao, varken, varkens, varkenshaas, varkensvlees,
@@ -62,7 +62,7 @@ export const ALLERGEN_WORDS: readonly AllergenWords[] = [
     key: 'pork',
     unsure: true,
     words: `meat lover, meat feast, all meat, mixed meat, meaty, cold cuts, cured meat, deli meat, mixed grill, rillettes, terrine,
-      gelatin, gelatine, manteca, hawaiian, hawaii, hawaiana, cubano, worst, frikandel, secreto, presa, pluma, lomo, lombo, lombinho,
+      gelatin, gelatine, manteca, parma, serrano curado, hawaiian, hawaii, hawaiana, cubano, worst, frikandel, secreto, presa, pluma, lomo, lombo, lombinho,
       肉末, 肉丝, 肉片, 肉碎, 肉丸, 肉饼, 鲜肉, 炒肉, 肉松, 里脊, 腰花, カツ, ひき肉, 挽肉, ホルモン, ロース`,
   },
   {
@@ -154,7 +154,7 @@ export const ALLERGEN_WORDS: readonly AllergenWords[] = [
     key: 'seafood',
     unsure: true,
     words:
-      'caesar, cesar, ceasar, escargot, snail, caracol, ocean, neptune, captain, marinera, mariniere, crudo, 三鲜, 螺',
+      'thai, vietnamese, lemongrass, galangal, escargot, snail, caracol, ocean, neptune, captain, marinera, mariniere, crudo, 三鲜, 螺',
   },
   {
     key: 'dairy',

@@ -11,6 +11,8 @@ export interface Family {
   parts: Grams;
   /** Other dishes go inside or on top of it: a "chicken Caesar wrap" is a wrap. */
   carrier?: true;
+  /** With no other word in the name, it is the plain version: "Fries", unlike "Soup". */
+  plainAlone?: true;
   /** What one may hold when the menu does not say what is in it. */
   hides: readonly ExclusionKey[];
 }
@@ -19,8 +21,8 @@ const ANY = ['pork', 'seafood', 'dairy', 'nuts'] as const;
 
 // prettier-ignore
 const families = {
-  burger: { name: 'burger', words: 'burger, hamburger, cheeseburger, steakburger, smashburger, hamburguesa, hamburguer, 汉堡, バーガー', course: 'main', carrier: true, hides: ['pork', 'dairy'], parts: { burgerBun: 85, beefPatty: 150, mayonnaise: 18, lettuce: 15, tomato: 30 } },
-  slider: { name: 'sliders', words: 'slider', course: 'main', carrier: true, hides: ['pork', 'dairy'], parts: { burgerBun: 110, beefPatty: 150, mayonnaise: 20 } },
+  burger: { name: 'burger', words: 'burger, hamburger, cheeseburger, steakburger, smashburger, hamburguesa, hamburguer, 汉堡, バーガー', course: 'main', carrier: true, plainAlone: true, hides: ['pork', 'dairy'], parts: { burgerBun: 85, beefPatty: 150, mayonnaise: 18, lettuce: 15, tomato: 30 } },
+  slider: { name: 'sliders', words: 'slider', course: 'main', carrier: true, plainAlone: true, hides: ['pork', 'dairy'], parts: { burgerBun: 110, beefPatty: 150, mayonnaise: 20 } },
   sandwich: {
     name: 'sandwich',
     words: `sandwich, sandwiche, sando, sammie, sarnie, butty, bap, hoagie, grinder, hero, subs, panini, panino, toastie, melt, club, handheld,
@@ -34,17 +36,17 @@ const families = {
   soup: { name: 'soup', words: 'soup, bisque, chowder, potage, veloute, consomme, sopa, caldo, soupe, zuppa, zuppe, minestra, suppe, suppen, soep, soepen, shorba, 汤, 羹, スープ, 汁', course: 'starter', carrier: true, hides: ANY, parts: { soup: 350, oil: 6 } },
   taco: { name: 'tacos', words: 'taco, タコス', course: 'main', carrier: true, hides: ['pork', 'seafood', 'dairy'], parts: { cornTortilla: 85, chicken: 150, salsa: 50, oil: 10 } },
   burrito: { name: 'burrito', words: 'burrito, chimichanga', course: 'main', carrier: true, hides: ['pork', 'dairy'], parts: { flourTortilla: 110, chicken: 130, mexicanRice: 130, beans: 110, cheese: 40, salsa: 50 } },
-  quesadilla: { name: 'quesadilla', words: 'quesadilla', course: 'main', carrier: true, hides: ['pork', 'dairy'], parts: { flourTortilla: 110, cheese: 100, oil: 10, sourCream: 30 } },
+  quesadilla: { name: 'quesadilla', words: 'quesadilla', course: 'main', carrier: true, plainAlone: true, hides: ['pork', 'dairy'], parts: { flourTortilla: 110, cheese: 100, oil: 10, sourCream: 30 } },
   enchilada: { name: 'enchiladas', words: 'enchilada', course: 'main', carrier: true, hides: ['pork', 'dairy'], parts: { cornTortilla: 80, chicken: 120, enchiladaSauce: 120, cheese: 55, oil: 10 } },
   fajita: { name: 'fajitas', words: 'fajita', course: 'main', hides: ['seafood', 'dairy'], parts: { chicken: 200, bellPepper: 100, onion: 80, oil: 25, flourTortilla: 130 } },
-  nachos: { name: 'nachos', words: 'nachos', course: 'starter', carrier: true, hides: ['pork', 'dairy'], parts: { tortillaChips: 140, cheese: 100, salsa: 70, sourCream: 40 } },
+  nachos: { name: 'nachos', words: 'nachos', course: 'starter', carrier: true, plainAlone: true, hides: ['pork', 'dairy'], parts: { tortillaChips: 140, cheese: 100, salsa: 70, sourCream: 40 } },
   omelette: { name: 'omelette', words: 'omelette, omelet, omelett, omelete, omlette, scramble, scrambler, frittata, オムレツ', course: 'main', carrier: true, hides: ['pork', 'dairy'], parts: { egg: 170, oil: 14 } },
   breakfast: { name: 'cooked breakfast', words: 'breakfast, brunch, skillet, benedict, benny, desayuno, petit dejeuner, colazione, fruhstuck, ontbijt, cafe da manha, 早餐, 朝食', course: 'main', hides: ['pork', 'dairy'], parts: { friedEgg: 100, homeFries: 150, bread: 60, oil: 10 } },
-  pancake: { name: 'pancakes', words: 'pancake, hotcake, flapjack, waffle, french toast, griddle, crepe, galette, pannenkoek, pannenkoeken, pfannkuchen, gaufre', course: 'main', carrier: true, hides: ['dairy', 'nuts'], parts: { pancake: 220, syrup: 45, butter: 12 } },
-  bagel: { name: 'bagel', words: 'bagel', course: 'main', carrier: true, hides: ['dairy'], parts: { bagel: 115 } },
+  pancake: { name: 'pancakes', words: 'pancake, hotcake, flapjack, waffle, french toast, griddle, crepe, galette, pannenkoek, pannenkoeken, pfannkuchen, gaufre', course: 'main', carrier: true, plainAlone: true, hides: ['dairy', 'nuts'], parts: { pancake: 220, syrup: 45, butter: 12 } },
+  bagel: { name: 'bagel', words: 'bagel', course: 'main', carrier: true, plainAlone: true, hides: ['dairy'], parts: { bagel: 115 } },
   pasta: {
     name: 'pasta',
-    words: `pasta, pastas, paste, primi, primi piatti, massas, nudeln, spaghetti, linguine, linguini, fettuccine, fettuccini, tagliatelle,
+    words: `pasta, pastas, paste, pates, primi, primi piatti, massas, nudeln, spaghetti, linguine, linguini, fettuccine, fettuccini, tagliatelle,
       tagliolini, pappardelle, penne, rigatoni, fusilli, farfalle, bucatini, orecchiette, paccheri, cavatappi, cavatelli, capellini,
       angel hair, ziti, trofie, garganelli, strozzapreti, mafaldine, gemelli, ravioli, tortellini, tortelloni, agnolotti, gnocchi, 意面, 意大利面, パスタ, スパゲッティ`,
     course: 'main', carrier: true, hides: ANY, parts: { pasta: 300, tomatoSauce: 160, oliveOil: 18 },
@@ -59,14 +61,14 @@ const families = {
   stew: { name: 'stew', words: 'stew, casserole, hot pot, tagine, guiso, cazuela, ragout, eintopf, stoofpot, ensopado, 煲, 锅, 鍋', course: 'main', hides: ['pork', 'seafood', 'dairy'], parts: { braisedBeef: 170, vegetables: 130, potato: 120, stock: 180, oil: 15 } },
   sushi: { name: 'sushi roll', words: 'sushi, maki, uramaki, temaki, futomaki, hosomaki, nigiri, roll, sushi roll, special roll, hand roll, 寿司, 巻き', course: 'main', hides: ['seafood', 'dairy'], parts: { sushiRice: 150, salmonRaw: 60, nori: 3, avocado: 25 } },
   dumpling: { name: 'dumplings', words: 'dumpling, dim sum, bao, momo, empanada, 饺, 饺子, 包子, 点心', course: 'starter', hides: ['pork', 'seafood'], parts: { dumplingWrapper: 80, groundChicken: 90, cabbage: 30, oil: 8 } },
-  wings: { name: 'wings', words: 'wings, alitas', course: 'starter', hides: ['dairy'], parts: { chickenWing: 240, hotSauce: 40, oil: 15 } },
-  hotDog: { name: 'hot dog', words: 'hot dog, dog, frank, perrito', course: 'main', carrier: true, hides: ['pork', 'dairy'], parts: { hotDogBun: 60, hotDogSausage: 95, ketchup: 20 } },
-  steak: { name: 'steak', words: 'steak, steaks and chops, from the grill, grill, grills, parrilla, grillades, carnes, viandes, carni, fleischgerichte, vleesgerechten', course: 'main', hides: ['pork', 'dairy'], parts: { steak: 220, oil: 12 } },
+  wings: { name: 'wings', words: 'wings, alitas', course: 'starter', plainAlone: true, hides: ['dairy'], parts: { chickenWing: 240, hotSauce: 40, oil: 15 } },
+  hotDog: { name: 'hot dog', words: 'hot dog, dog, frank, perrito', course: 'main', carrier: true, plainAlone: true, hides: ['pork', 'dairy'], parts: { hotDogBun: 60, hotDogSausage: 95, ketchup: 20 } },
+  steak: { name: 'steak', words: 'steak, steaks and chops, from the grill, grill, grills, parrilla, grillades, carnes, viandes, carni, fleischgerichte, vleesgerechten', course: 'main', plainAlone: true, hides: ['pork', 'dairy'], parts: { steak: 220, oil: 12 } },
   ribs: { name: 'ribs', words: 'ribs, riblets', course: 'main', hides: ['pork'], parts: { porkRibs: 280, bbqSauce: 60 } },
   skewer: { name: 'skewers', words: 'skewer, kebab, kabob, kabab, brochette, brocheta, pincho, spiedini, spiess, espetada, 串焼き', course: 'main', hides: ['pork', 'dairy'], parts: { chicken: 200, vegetables: 60, oil: 12 } },
-  fries: { name: 'fries', words: 'fries, tots, fried potatoes, poutine', course: 'side', carrier: true, hides: ['pork', 'dairy'], parts: { fries: 170 } },
+  fries: { name: 'fries', words: 'fries, tots, fried potatoes, poutine', course: 'side', carrier: true, plainAlone: true, hides: ['pork', 'dairy'], parts: { fries: 170 } },
   dip: { name: 'dip', words: 'dip', course: 'starter', hides: ['seafood', 'dairy', 'nuts'], parts: { hummus: 150, tortillaChips: 80 } },
-  bread: { name: 'bread', words: 'breads, bakery, baked goods, naan, panes, pains, brot', course: 'side', hides: ['dairy', 'nuts'], parts: { bread: 100, oil: 8 } },
+  bread: { name: 'bread', words: 'breads, bakery, baked goods, naan, panes, pains, brot', course: 'side', plainAlone: true, hides: ['dairy', 'nuts'], parts: { bread: 100, oil: 8 } },
   pastry: { name: 'pastry', words: 'pastry, donut, doughnut, muffin, scone, danish, viennoiserie, cookie, bolleria, geback', course: 'dessert', carrier: true, hides: ['dairy', 'nuts'], parts: { croissant: 80, sugar: 18 } },
   cake: { name: 'cake', words: 'cake, cheesecake, cupcake, brownie, gateau, kuchen, torte, bolo, taart, 蛋糕, ケーキ', course: 'dessert', carrier: true, hides: ['dairy', 'nuts'], parts: { spongeCake: 110, frosting: 50 } },
   pie: { name: 'pie', words: 'pie, tart, tarte, tarta, crostata, cobbler, crumble', course: 'dessert', hides: ['dairy', 'nuts'], parts: { shortcrust: 65, fruit: 100, sugar: 25 } },
@@ -75,12 +77,12 @@ const families = {
   smoothie: { name: 'smoothie', words: 'smoothie, lassi, スムージー', course: 'drink', carrier: true, hides: ['dairy', 'nuts'], parts: { fruit: 250, orangeJuice: 180 } },
   softDrink: { name: 'soft drink', words: 'soft drink, soda, juice, lemonade, refresco, agua fresca, jugo, zumo, succo, saft, suco, sumo, frisdrank, 果汁, ジュース', course: 'drink', carrier: true, hides: [], parts: { lemonade: 350 } },
   hotDrink: { name: 'hot drink', words: 'coffee, tea, latte, cappuccino, mocha, macchiato, americano, chai, hot drinks, caffe, caffetteria, kaffee, koffie, thee, tee, 咖啡, 茶, コーヒー', course: 'drink', carrier: true, hides: ['dairy'], parts: { coffee: 250, sugar: 8 } },
-  beer: { name: 'beer', words: 'beer, ale, lager, ipa, stout, pilsner, pils, porter, cider, draft, draught, on tap, cerveza, biere, birra, birre, bier, biere pression, cerveja, bieren, 啤酒, ビール', course: 'drink', hides: [], parts: { beer: 470 } },
-  wine: { name: 'glass of wine', words: 'wine, wine list, by the glass, reds, sparkling, bubbles, vino, vini, vin, wein, weine, vinho, wijn, wijnen, 葡萄酒, ワイン', course: 'drink', hides: [], parts: { wine: 175 } },
-  cocktail: { name: 'cocktail', words: 'cocktail, mocktail, martini, margarita, mojito, daiquiri, spritz, sangria, spirits, liquor, shots, aperitif, aperitivi, digestif, digestivi, coctel, cocteles, licores, longdrink, spirituosen, 鸡尾酒, カクテル, サワー', course: 'drink', hides: [], parts: { spirit: 55, syrup: 25, sodaWater: 100 } },
+  beer: { name: 'beer', words: 'beer, corona, cana, cerveza de barril, estrella, mahou, pacifico, tecate, dos equis, coors, budweiser, michelob, blue moon, yuengling, carlsberg, amstel, moretti, tsingtao, asahi, sapporo, kirin, singha, kingfisher, paulaner, erdinger, leffe, duvel, super bock, sagres, helles, weizen, ale, lager, ipa, stout, pilsner, pils, porter, cider, draft, draught, on tap, cerveza, biere, birra, birre, bier, biere pression, cerveja, bieren, 啤酒, ビール', course: 'drink', hides: [], parts: { beer: 470 } },
+  wine: { name: 'glass of wine', words: 'wine, wine list, riesling, spatlese, pinot, sauvignon, cabernet, shiraz, syrah, tempranillo, sangiovese, barolo, barbera, nebbiolo, primitivo, montepulciano, vermentino, albarino, verdejo, sancerre, chablis, moscato, zinfandel, grenache, brut, crianza, by the glass, reds, sparkling, bubbles, vino, vini, vin, wein, weine, vinho, wijn, wijnen, 葡萄酒, ワイン', course: 'drink', hides: [], parts: { wine: 175 } },
+  cocktail: { name: 'cocktail', words: 'cocktail, mocktail, collins, fizz, julep, gimlet, paloma, sazerac, toddy, bellini, meloncello, amari, grappe, martini, margarita, mojito, daiquiri, spritz, sangria, spirits, liquor, shots, aperitif, aperitivi, digestif, digestivi, coctel, cocteles, licores, longdrink, spirituosen, 鸡尾酒, カクテル, サワー', course: 'drink', hides: [], parts: { spirit: 55, syrup: 25, sodaWater: 100 } },
   main: {
     name: 'main course',
-    words: `mains, main, main course, main dishes, main plates, entrees, large plates, big plates, plates, specialties, specialities, specials,
+    words: `mains, favorites, favourites, classics, signatures, poultry, main, main course, main dishes, main plates, entrees, large plates, big plates, plates, specialties, specialities, specials,
       dinners, platos fuertes, platos principales, principales, segundos, especialidades, platillos, plats, plats principaux, plat du jour,
       secondi, secondi piatti, hauptgerichte, hauptspeisen, hauptgang, pratos principais, pratos, hoofdgerechten, 主菜, 主食, 招牌菜, メイン`,
     course: 'main', hides: ANY, parts: { chicken: 170, rice: 180, vegetables: 100, oil: 25 },

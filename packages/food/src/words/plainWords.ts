@@ -9,7 +9,7 @@ export const KITCHEN_WORDS = `
   sauce dressing glaze drizzle reduction puree emulsion jus broth seasoning spice rub marinade blend mix medley crust dough shell topping filling
   flavor flavour flavored garnish portion serving order scoop stack pot pan oven fire flame wood charcoal hickory mesquite applewood cedar plank
   angus wagyu kobe prime choice certified usda grass fed freerange freerun atlantic pacific alaskan norwegian scottish gulf heirloom vine sea garden
-  barbecue barbeque bbq lump sundried squeezed peppered chop loaf slab ring ball stick chip link bone skin spread powder zest peel ripe ripened
+  fry barbecue barbeque bbq lump sundried squeezed peppered chop loaf slab ring ball stick chip link bone skin spread powder zest peel ripe ripened
   fired pressed brewed blended sprinkled covered prepared preserved fermented seeded skewered butterflied deboned julienne browned burnt smash
   diver line caught heritage rustic country farmhouse steakhouse pub bistro extra virgin sharp chunky fine dijonnaise mignonette cajun creole
   bananaleaf bananaleaves curryleaves limeleaves lotusleaf bayleaf halfshell riceflour
@@ -17,6 +17,8 @@ export const KITCHEN_WORDS = `
   fresco fresca casero casera caseros plancha parrilla horno picado salsa filete pechuga muslo plato racion dulce verde rojo roja blanco negro
   frais fraiche maison cuit cuite emince pave supreme assiette chaud froid vert blanc rouge noir fresche freschi filetto petto piatto fatto
   bianco bianca rosso rossa nero frisch frische frischer frischem hausgemacht hausgemachte hausgemachtem sosse brust teller scheiben
+  白 红 黄 青 黑 大 小 中 香 脆 嫩 鲜 甜 酸 咸 冰 热 凉 干 手 切 丝 片 块 丁 条 拌 汁 酱 椒 味 式 风味 招牌 特色 特制 秘制 家常 精品 经典 传统 手工 时 清 原味 铁板 砂锅
+  の 生 塩 風 国产 自家制 定番 盛り
   caseiro molho file prato vers verse huisgemaakte saus
 `;
 

@@ -41,7 +41,7 @@ export const BREADS: IngredientTable = {
   filo: { name: 'filo pastry', role: 'base', grams: 40, fdcId: 172791, per100g: [299, 7.1, 52.6, 6], mayContain: { dairy: 'usually brushed with butter' }, aliases: 'filo, phyllo, fillo, kataifi, brick pastry' },
   chouxPastry: { name: 'choux pastry', role: 'base', grams: 40, of: { flour: 30, butter: 24, eggRaw: 40, water: 6 }, contains: ['dairy'], aliases: 'choux' },
   crepe: { name: 'crêpe', role: 'base', grams: 90, of: { milk: 50, flour: 26, eggRaw: 19, butter: 5 }, contains: ['dairy'] },
-  pancake: { name: 'pancake', role: 'base', grams: 150, fdcId: 175009, per100g: [227, 6.4, 28.3, 9.7], contains: ['dairy'] },
+  pancake: { name: 'pancakes', role: 'base', grams: 150, fdcId: 175009, per100g: [227, 6.4, 28.3, 9.7], contains: ['dairy'] },
   waffle: { name: 'waffle', role: 'base', grams: 120, fdcId: 175039, per100g: [291, 7.9, 32.9, 14.1], contains: ['dairy'] },
   breadcrumbs: { name: 'breadcrumbs', role: 'topping', grams: 12, fdcId: 174928, per100g: [395, 13.4, 72, 5.3], aliases: 'panko, pangrattato, pan rallado, chapelure, semmelbrösel, paneermeel, パン粉' },
   breading: { name: 'breading', role: 'base', grams: 45, of: { breadcrumbs: 50, eggRaw: 15, flour: 10, oil: 25 } },

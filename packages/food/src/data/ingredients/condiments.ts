@@ -26,7 +26,7 @@ export const CONDIMENTS: IngredientTable = {
   balsamic: { name: 'balsamic vinegar', role: 'seasoning', grams: 12, fdcId: 172241, per100g: [88, 0.49, 17, 0], aliases: 'balsamic, balsamic glaze, balsamic reduction, balsamico, balsamique, バルサミコ' },
   dressing: { name: 'dressing', role: 'sauce', grams: 40, of: { vinaigrette: 2, mayonnaise: 1 }, mayContain: { dairy: 'the dressing may be creamy' }, aliases: 'salad dressing, house dressing, aderezo, aliño, ドレッシング' },
   vinaigrette: { name: 'vinaigrette', role: 'sauce', grams: 35, of: { oliveOil: 45, vinegar: 30, water: 15, mustard: 5, honey: 5 }, aliases: 'balsamic vinaigrette, balsamic dressing, italian dressing, french dressing, greek dressing, lemon dressing, oil and vinegar, vinagreta, vinagrete' },
-  caesarDressing: { name: 'Caesar dressing', role: 'sauce', grams: 45, fdcId: 169055, per100g: [542, 2.17, 3.3, 57.8], contains: ['seafood', 'dairy'], aliases: 'caesar, cesar dressing, salsa césar, sauce césar, シーザードレッシング' },
+  caesarDressing: { name: 'Caesar dressing', role: 'sauce', grams: 45, fdcId: 169055, per100g: [542, 2.17, 3.3, 57.8], contains: ['seafood', 'dairy'], aliases: 'cesar, ceasar, ceaser, caesar, cesar dressing, salsa césar, sauce césar, シーザードレッシング' },
   ranch: { name: 'ranch dressing', role: 'sauce', grams: 45, fdcId: 173592, per100g: [430, 1.32, 5.9, 44.5], contains: ['dairy'], aliases: 'ranch, buttermilk dressing, creamy dressing' },
   greenGoddess: { name: 'green goddess dressing', role: 'sauce', grams: 40, of: { ranch: 4, herbs: 1 }, contains: ['dairy'], mayContain: { seafood: 'often made with anchovy' }, aliases: 'green goddess' },
   blueCheeseDressing: { name: 'blue cheese dressing', role: 'sauce', grams: 45, fdcId: 173562, per100g: [484, 1.37, 4.77, 51.1], contains: ['dairy'], aliases: 'bleu cheese dressing, blue cheese dip' },
@@ -37,5 +37,5 @@ export const CONDIMENTS: IngredientTable = {
   tzatziki: { name: 'tzatziki', role: 'sauce', grams: 50, of: { greekYogurt: 70, cucumber: 23, oliveOil: 6, garlic: 1 }, contains: ['dairy'], aliases: 'tsatsiki, zaziki, cacik' },
   raita: { name: 'raita', role: 'sauce', grams: 60, of: { yogurt: 3, cucumber: 1 }, contains: ['dairy'], aliases: 'ライタ' },
   tahiniSauce: { name: 'tahini sauce', role: 'sauce', grams: 35, of: { tahini: 5, water: 4, lemonJuice: 1 }, aliases: 'tahini dressing, tarator' },
-  garlicSauce: { name: 'garlic sauce', role: 'sauce', grams: 30, of: { oil: 50, water: 30, garlic: 12, lemonJuice: 8 }, mayContain: { dairy: 'often made with yogurt or cream' }, aliases: 'toum, knoblauchsauce, knoflooksaus, salsa de ajo, mojo' },
+  garlicSauce: { name: 'garlic sauce', role: 'sauce', grams: 30, of: { oil: 50, water: 30, garlic: 12, lemonJuice: 8 }, aliases: 'toum, knoblauchsauce, knoflooksaus, salsa de ajo, mojo' },
 };

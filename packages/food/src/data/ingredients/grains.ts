@@ -24,7 +24,7 @@ export const GRAINS: IngredientTable = {
   granola: { name: 'granola', role: 'topping', grams: 45, fdcId: 171646, per100g: [489, 13.7, 53.9, 24.3], mayContain: { nuts: 'usually made with nuts', dairy: 'sometimes made with butter' }, aliases: 'muesli, müsli, グラノーラ' },
   cereal: { name: 'cereal', role: 'base', grams: 35, fdcId: 174648, per100g: [384, 5.9, 88, 0.91], aliases: 'cornflakes, puffed rice' },
   hominy: { name: 'hominy', role: 'base', grams: 100, fdcId: 169701, per100g: [72, 1.48, 14.3, 0.88], aliases: 'mote, maíz pozolero' },
-  masa: { name: 'corn dough', role: 'base', grams: 100, of: { cornmeal: 1, water: 1 }, mayContain: { pork: 'often made with lard' }, aliases: 'masa, masa harina' },
+  masa: { name: 'corn dough', role: 'base', grams: 100, of: { cornmeal: 1, water: 1 }, aliases: 'masa, masa harina' },
   riceDry: { name: 'uncooked rice', role: 'base', grams: 70, fdcId: 168877, per100g: [365, 7.13, 80, 0.66] },
   oatsDry: { name: 'rolled oats', role: 'base', grams: 45, fdcId: 173904, per100g: [379, 13.2, 67.7, 6.52], aliases: 'oat, avena, avoine, hafer, haferflocken, aveia, havermout, 燕麦, 燕麥' },
   quinoaDry: { name: 'uncooked quinoa', role: 'base', grams: 55, fdcId: 168874, per100g: [368, 14.1, 64.2, 6.07] },

@@ -20,7 +20,7 @@ export const POTATOES: IngredientTable = {
   taro: { name: 'taro', role: 'side', grams: 120, fdcId: 168486, per100g: [142, 0.52, 34.6, 0.11], aliases: 'malanga, dasheen, 芋头, 芋頭, 里芋' },
   yam: { name: 'yam', role: 'side', grams: 160, fdcId: 170072, per100g: [116, 1.49, 27.5, 0.14], aliases: 'ñame, igname, inhame, 山药, 山藥, 山芋, 長芋' },
   plantain: { name: 'plantain', role: 'side', grams: 130, fdcId: 169131, per100g: [155, 1.52, 41.4, 0.16], aliases: 'plátano macho, banane plantain, kochbanane, banana da terra' },
-  friedPlantain: { name: 'fried plantain', role: 'side', grams: 120, fdcId: 168200, per100g: [236, 1.42, 40.8, 7.51], aliases: 'sweet plantain, plátano frito, tajadas' },
+  friedPlantain: { name: 'fried plantain', role: 'side', grams: 120, fdcId: 168200, per100g: [236, 1.42, 40.8, 7.51], aliases: 'sweet plantain, maduros, plátano frito, tajadas' },
   potatoRaw: { name: 'raw potato', role: 'side', grams: 200, fdcId: 170026, per100g: [77, 2.05, 17.5, 0.09] },
   sweetPotatoRaw: { name: 'raw sweet potato', role: 'side', grams: 200, fdcId: 168482, per100g: [86, 1.57, 20.1, 0.05] },
 };

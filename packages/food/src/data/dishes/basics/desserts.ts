@@ -73,7 +73,7 @@ export const DESSERTS: DishEntry[] = [
   { name: 'Sorbet', aliases: 'sorbete, sorbetto, sherbet, granita, italian ice, shaved ice, snow cone, popsicle, ice lolly, シャーベット, ソルベ', course: 'dessert', parts: { sorbet: 140 }, mayContain: { dairy: 'sherbet and some sorbets hold milk' } },
   { name: 'Frozen yogurt', aliases: 'frozen yoghurt, froyo', course: 'dessert', parts: { frozenYogurt: 170 } },
   { name: 'Jelly dessert', aliases: 'jello, götterspeise, 果冻, ゼリー', course: 'dessert', parts: { water: 120, sugar: 22, gelatin: 3 } },
-  { name: 'Fruit salad', aliases: 'fruit cup, fruit bowl, fruit plate, fruit platter, ensalada de frutas, macedonia, salade de fruits, obstsalat, salada de frutas, fruitsalade, 水果盘, 水果拼盘, フルーツ盛り合わせ', course: 'dessert', parts: { fruit: 220 } },
+  { name: 'Fruit salad', aliases: 'fruit cocktail, fruit cup, fruit bowl, fruit plate, fruit platter, ensalada de frutas, macedonia, salade de fruits, obstsalat, salada de frutas, fruitsalade, 水果盘, 水果拼盘, フルーツ盛り合わせ', course: 'dessert', parts: { fruit: 220 } },
   { name: 'Strawberries and cream', aliases: 'berries and cream, fresas con crema, fresas con nata', course: 'dessert', parts: { strawberry: 150, cream: 50, sugar: 10 } },
   { name: 'Chocolate truffles', aliases: 'bonbons, petits fours, mignardises', course: 'dessert', parts: { chocolate: 35, cream: 15 } },
   { name: 'Chocolate fondue', aliases: 'chocolate covered strawberries', course: 'dessert', parts: { chocolate: 65, cream: 30, strawberry: 90, marshmallow: 15 } },

@@ -23,7 +23,7 @@ export const AMERICAN_DISHES: DishEntry[] = [
   { name: 'Buffalo cauliflower', aliases: 'cauliflower wings, cauliflower bites', course: 'starter', parts: { cauliflower: 200, batter: 75, buffaloSauce: 45, ranch: 35 } },
   { name: 'Crispy Brussels sprouts', aliases: 'fried Brussels sprouts', course: 'starter', parts: { brusselsSprouts: 210, oil: 26, balsamic: 15, honey: 10 }, mayContain: { pork: 'often made with bacon', dairy: 'often comes with cheese' } },
   { name: 'Soft pretzel', aliases: 'pretzel bites, pretzel sticks, Bavarian pretzel, giant pretzel, pretzels and beer cheese', course: 'starter', parts: { pretzel: 170, cheeseSauce: 70, butter: 10, mustard: 15 } },
-  { name: 'Deviled eggs', aliases: 'devilled eggs, oeufs mimosa, huevos rellenos', course: 'starter', parts: { egg: 150, mayonnaise: 32, mustard: 6 }, pieces: 6, mayContain: { pork: 'often made with bacon' } },
+  { name: 'Deviled eggs', aliases: 'eggs mimosa, devilled eggs, oeufs mimosa, huevos rellenos', course: 'starter', parts: { egg: 150, mayonnaise: 32, mustard: 6 }, pieces: 6, mayContain: { pork: 'often made with bacon' } },
   { name: 'Loaded fries', aliases: 'dirty fries, bacon cheese fries, loaded tots, totchos', course: 'starter', parts: { fries: 260, cheddar: 65, bacon: 28, ranch: 40 } },
   { name: 'Cheese fries', aliases: 'cheesy fries, cheesy chips, disco fries', course: 'side', parts: { fries: 210, cheeseSauce: 90 } },
   { name: 'Chili cheese fries', aliases: 'chili fries', course: 'starter', parts: { fries: 230, chiliConCarne: 140, cheddar: 55 } },

@@ -60,7 +60,7 @@ export const MEXICAN_DISHES: DishEntry[] = [
   { name: 'Molletes', course: 'main', parts: { subRoll: 110, refriedBeans: 110, montereyJack: 65, picoDeGallo: 55 } },
   { name: 'Chiles rellenos', aliases: 'chili relleno', course: 'main', parts: { poblano: 150, montereyJack: 95, egg: 55, flour: 12, oil: 26, rancheroSauce: 100 }, sides: { mexicanRice: 120, refriedBeans: 120 }, pieces: 2 },
   { name: 'Chiles en nogada', course: 'main', parts: { poblano: 130, groundPork: 110, driedFruit: 25, walnut: 35, cream: 55, pomegranate: 20, oil: 10 }, sides: { rice: 110 } },
-  { name: 'Mole poblano', aliases: 'chicken mole, pollo en mole, mole negro, mole de pollo', course: 'main', parts: { chickenThigh: 180, mole: 160, sesame: 4 }, sides: { mexicanRice: 140, cornTortilla: 55 }, swap: 'chickenThigh' },
+  { name: 'Mole poblano', aliases: 'mole, chicken mole, pollo en mole, mole negro, mole de pollo', course: 'main', parts: { chickenThigh: 180, mole: 160, sesame: 4 }, sides: { mexicanRice: 140, cornTortilla: 55 }, swap: 'chickenThigh' },
   { name: 'Pollo en pipián', aliases: 'pipián verde', course: 'main', parts: { chickenThigh: 180, pipianSauce: 160 }, sides: { mexicanRice: 140, cornTortilla: 55 }, swap: 'chickenThigh' },
   { name: 'Carne asada', aliases: 'arrachera, bistec asado', course: 'main', parts: { skirtSteak: 210, oil: 8, scallion: 25, guacamole: 40 }, sides: { mexicanRice: 130, refriedBeans: 130, cornTortilla: 55 }, swap: 'skirtSteak' },
   { name: 'Tampiqueña', aliases: 'carne a la tampiqueña', course: 'main', parts: { skirtSteak: 200, cornTortilla: 30, cheddar: 35, enchiladaSauce: 50, guacamole: 40, oil: 10 }, sides: { mexicanRice: 130, refriedBeans: 130 } },
