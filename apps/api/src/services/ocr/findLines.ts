@@ -1,4 +1,5 @@
 import { isLong, median, QUARTER_TURN, type Box } from './geometry';
+import { joinPieces } from './joinPieces';
 import { toImage, type View } from './textMap';
 
 /** Connected cells of the text map, as indices into it. */
@@ -8,6 +9,9 @@ const CELL_THRESHOLD = 0.3 * 255;
 const BLOB_THRESHOLD = 0.5 * 255;
 /** The detector marks a shrunken core of each line. This is the published ratio for growing it back. */
 const UNCLIP_RATIO = 1.6;
+
+/** Lines get more than that at their ends, where the core often stops short of a thin letter. */
+const END_MARGIN = 1.25;
 
 /** Turns the detector's map into a box for each line, lying within a quarter turn of the view's direction. */
 export function findLines(map: Uint8Array, view: View): Box[] {
@@ -19,9 +23,8 @@ export function findLines(map: Uint8Array, view: View): Box[] {
     (box) => box.angle,
     (box) => box.width,
   );
-  return fitted
-    .map((box, index) => (isLong(box) ? box : fitBox(blobs[index], view.columns, pageAngle)))
-    .map((box) => toImage(view, unclip(box)));
+  const pieces = fitted.map((box, index) => (isLong(box) ? box : fitBox(blobs[index], view.columns, pageAngle)));
+  return joinPieces(pieces.map((box) => unclip(toImage(view, box))));
 }
 
 function findBlobs(map: Uint8Array, columns: number): Blob[] {
@@ -99,5 +102,5 @@ function fitBox(blob: Blob, columns: number, angle: number): Box {
 
 function unclip(box: Box): Box {
   const growth = (box.width * box.height * UNCLIP_RATIO) / (box.width + box.height);
-  return { ...box, width: box.width + growth, height: box.height + growth };
+  return { ...box, width: box.width + END_MARGIN * growth, height: box.height + growth };
 }

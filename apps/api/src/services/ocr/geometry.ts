@@ -60,3 +60,10 @@ export function split(length: number, size: number): [from: number, to: number][
 export function isLong({ width, height }: Box): boolean {
   return width >= 3 * height;
 }
+
+/** The inverse of `pointIn`. */
+export function offsetIn(box: Box, { x, y }: { x: number; y: number }): { along: number; across: number } {
+  const cos = Math.cos(box.angle);
+  const sin = Math.sin(box.angle);
+  return { along: (x - box.x) * cos + (y - box.y) * sin, across: (y - box.y) * cos - (x - box.x) * sin };
+}

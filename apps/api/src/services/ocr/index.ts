@@ -17,7 +17,7 @@ export interface TextReader {
 /** Finds the models, downloading them if need be, and loads them in every worker. */
 export async function startTextReader(pool: WorkerPool, options: ModelOptions = {}): Promise<TextReader> {
   const { name, source, files } = await findOcrModels(options);
-  await pool.runOnEach('loadOcr', files);
+  const [tuning] = await pool.runOnEach('loadOcr', files);
   // One page more than there are workers keeps them all busy while a page is being decoded.
   const withSlot = createPageSlots(pool.threads + 1);
 
@@ -36,7 +36,7 @@ export async function startTextReader(pool: WorkerPool, options: ModelOptions = 
         signal?.throwIfAborted();
         signal?.addEventListener('abort', cancel);
         try {
-          return await readPage(pool, { files, image: { data: shared, width, height } }, tasks.signal);
+          return await readPage(pool, { files, image: { data: shared, width, height } }, tuning, tasks.signal);
         } finally {
           signal?.removeEventListener('abort', cancel);
           tasks.abort();

@@ -2,17 +2,18 @@ import type { RgbImage } from '../images/decodeImage';
 import { decodeSteps, type Character } from './ctc';
 import { describeLine } from './describeLine';
 import { clamp, pointIn, type Box } from './geometry';
-import { STEP_COLUMNS, type Detail, type Recogniser } from './recogniser';
+import { STEP_COLUMNS, type Recogniser } from './recogniser';
 import { sampleBox, scratchFloats } from './sample';
 import { surveyLine, type Survey } from './survey';
+import type { Detail } from './tuning';
 import type { TextLine } from './types';
 
 /** A reading with a letter or digit less likely than this is worth a closer look. */
 const SURE = 0.8;
 /** The fewest and the most strokes that writing has along one height of its box. */
-const STROKES_PER_HEIGHT = { min: 2.5, max: 6.25 };
-/** The least height of a crop, in heights of the letters' body. The detector's box is tighter on large capitals. */
-const MIN_CROP_HEIGHT = 1.55;
+const STROKES_PER_HEIGHT = { min: 2.5, max: 7.5 };
+/** In heights of the letters' body. The detector's box is too tight on large capitals, and loose on small print. */
+const CROP_HEIGHT = { min: 1.55, max: 2.4 };
 
 const spanBuffer = scratchFloats();
 const cropBuffer = scratchFloats();
@@ -20,7 +21,7 @@ const cropBuffer = scratchFloats();
 export async function readLine(recogniser: Recogniser, image: RgbImage, box: Box): Promise<TextLine> {
   const survey = surveyLine(image, box);
   let characters: Character[] = [];
-  for (const detail of recogniser.details) {
+  for (const detail of recogniser.tuning.details) {
     characters = await readSpans(recogniser, image, survey, detail);
     if (characters.every(({ text, confidence }) => confidence >= SURE || !/[\p{L}\p{N}]/u.test(text))) break;
   }
@@ -51,7 +52,9 @@ async function readSpans(
   const width = totalSteps * STEP_COLUMNS;
   const data = cropBuffer(3 * rows * width);
   const columnPx = box.width / ink.width;
-  const height = box.height * Math.max(1, (MIN_CROP_HEIGHT * band.body) / ink.height);
+  const height =
+    box.height *
+    clamp(1, (CROP_HEIGHT.min * band.body) / ink.height, Math.max(0.8, (CROP_HEIGHT.max * band.body) / ink.height));
   for (const { from, to, firstStep, steps } of parts) {
     const centre = pointIn(box, ((from + to - ink.width) / 2) * columnPx, 0);
     const part = sampleBox(

@@ -1,15 +1,12 @@
-import type { RgbImage } from '../images/decodeImage';
 import type { WorkerPool } from '../workers';
-import { boxAround, QUARTER_TURN, wrapAngle, type Box } from './geometry';
+import { boxAround, QUARTER_TURN, type Box } from './geometry';
 import { facing, legibility, sampleLines, tiltFrom, turnUpright, writingAxis } from './orientation';
+import { bestScale, firstScale } from './scale';
 import type { Page } from './tasks';
 import { tilesOf, viewOf } from './textMap';
+import type { Tuning } from './tuning';
 import type { PageText, TextLine } from './types';
 
-/** The detector sees a page of ordinary shape as this many cells. */
-const DETECTION_CELLS = 1_000_000;
-const MAX_SCALE = 1.5;
-const MAX_CELLS_ALONG = 16_000;
 /** Past this tilt, close lines merge in the detector's map, so it looks again with the page straightened. */
 const MAX_TILT = (12 * Math.PI) / 180;
 /** Sample lines that read this well are the right way up. */
@@ -20,11 +17,11 @@ const CLEARLY_BETTER = 0.12;
 const BATCH_LENGTH = 30;
 
 /** Reads a decoded page, sharing each stage among the pool's workers. */
-export async function readPage(pool: WorkerPool, page: Page, signal?: AbortSignal): Promise<PageText> {
+export async function readPage(pool: WorkerPool, page: Page, tuning: Tuning, signal?: AbortSignal): Promise<PageText> {
   const { image } = page;
 
-  async function detect(direction: number): Promise<Box[]> {
-    const view = viewOf(boxAround(image, direction), detectionScale(image));
+  async function detect(direction: number, scale: number): Promise<Box[]> {
+    const view = viewOf(boxAround(image, direction), scale);
     const tiles = await Promise.all(
       tilesOf(view).map((tile) => pool.run('mapTile', { ...page, view, tile }, { signal })),
     );
@@ -51,7 +48,16 @@ export async function readPage(pool: WorkerPool, page: Page, signal?: AbortSigna
     return (await Promise.all([...boxes.filter(isAcross).map(readAcross), read(along)])).flat();
   }
 
-  const [boxes, quality] = await Promise.all([detect(0), pool.run('measureQuality', image, { signal })]);
+  const [first, quality] = await Promise.all([
+    detect(0, firstScale(image)),
+    pool.run('measureQuality', image, { signal }),
+  ]);
+  const scale = bestScale(image, await pool.run('measureSmallPrint', { image, boxes: first }, { signal }), tuning);
+  const tilt = writingAxis(first);
+  const level = Math.abs(tilt) <= MAX_TILT;
+  const boxes = level && scale === firstScale(image) ? first : await detect(level ? 0 : tilt, scale);
+
+  // An upright page pays nothing for this check, as the samples' readings are kept.
   const axis = writingAxis(boxes);
   const samples = sampleLines(boxes, axis);
   const readSamples = (direction: number): Promise<TextLine[]> =>
@@ -59,30 +65,14 @@ export async function readPage(pool: WorkerPool, page: Page, signal?: AbortSigna
       samples.map((box) => facing(direction, box)),
       0,
     );
-
-  // An upright page pays nothing for this check, as the samples' readings are kept.
   const sampled = await readSamples(axis);
   const score = legibility(sampled);
   const flipped = score < LEGIBLE && legibility(await readSamples(axis + Math.PI)) > score + CLEARLY_BETTER;
-  const direction = wrapAngle(flipped ? axis + Math.PI : axis);
 
-  const lines =
-    Math.abs(direction) <= MAX_TILT
-      ? [
-          ...sampled,
-          ...(await readAll(
-            boxes.filter((box) => !samples.includes(box)),
-            direction,
-          )),
-        ]
-      : await readAll(await detect(direction), direction);
+  const direction = flipped ? axis + Math.PI : axis;
+  const unread = flipped ? await detect(direction, scale) : boxes.filter((box) => !samples.includes(box));
+  const lines = [...(flipped ? [] : sampled), ...(await readAll(unread, direction))];
   return { ...turnUpright(image, lines, direction), ...quality };
-}
-
-/** A long screenshot is scaled as one screen of it would be. */
-function detectionScale({ width, height }: RgbImage): number {
-  const [short, long] = [Math.min(width, height), Math.max(width, height)];
-  return Math.min(Math.sqrt(DETECTION_CELLS / (short * Math.min(long, 2 * short))), MAX_SCALE, MAX_CELLS_ALONG / long);
 }
 
 /** Longest lines first, so that the workers finish together. */

@@ -6,37 +6,25 @@ import type { OcrFiles } from '../models/ocrFolder';
 import { openModel } from '../workers/session';
 import { stepRanker, type Step } from './ctc';
 import type { Planes } from './sample';
-
-/** How finely a line is shown to the recogniser. Its time grows with both numbers. */
-export interface Detail {
-  rows: number;
-  /** CTC drops letters that get too few steps, so condensed type is stretched and wide type squeezed. */
-  stepsPerStroke: number;
-}
+import { CAREFUL, FULL_DETAIL, V6, V6_CLASSES, type Tuning } from './tuning';
 
 export interface Recogniser {
-  /** Tried in turn until one gives a sure reading. */
-  details: readonly Detail[];
+  tuning: Tuning;
   read(crop: Planes): Promise<Step[]>;
 }
 
 /** The recogniser takes one step for this many columns. */
 export const STEP_COLUMNS = 8;
 
-const FULL: Detail = { rows: 48, stepsPerStroke: 1.6 };
-const QUICK: Detail = { rows: 32, stepsPerStroke: 1.35 };
-/** PP-OCRv6, known by its alphabet, reads most lines at QUICK and knows when it has not. Older ones do neither. */
-const V6_CLASSES = 18_710;
-
 export async function openRecogniser(files: OcrFiles): Promise<Recogniser> {
   const graph = await readGraph(files.recogniser);
   const alphabet = await readAlphabet(files.alphabet, graph.metadata('character'));
-  const quick = alphabet.length === V6_CLASSES && acceptAnyHeight(graph);
+  const tuning = alphabet.length === V6_CLASSES && acceptAnyHeight(graph) ? V6 : CAREFUL;
   quantise(graph);
   // Every line has its own width, so a memory plan for each input size would only pile up.
   const model = await openModel(graph.encode(), { enableMemPattern: false });
 
-  const [trial] = await model.run(new Float32Array(3 * FULL.rows * 64), [1, 3, FULL.rows, 64]);
+  const [trial] = await model.run(new Float32Array(3 * FULL_DETAIL.rows * 64), [1, 3, FULL_DETAIL.rows, 64]);
   if (trial.dims.at(-1) !== alphabet.length) {
     const source = files.alphabet ?? 'its metadata';
     throw new Error(
@@ -46,7 +34,7 @@ export async function openRecogniser(files: OcrFiles): Promise<Recogniser> {
 
   const rank = stepRanker(alphabet);
   return {
-    details: quick ? [QUICK, FULL] : [FULL],
+    tuning,
     async read({ data, width, height }) {
       const [output] = await model.run(data, [1, 3, height, width]);
       return rank(output.data as Float32Array);

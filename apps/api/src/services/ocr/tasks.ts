@@ -7,7 +7,9 @@ import type { Box } from './geometry';
 import { measureQuality } from './quality';
 import { readLine } from './readLine';
 import { openRecogniser } from './recogniser';
+import { measureSmallPrint } from './scale';
 import { joinTiles, mapTile, type Tile, type TileMap, type View } from './textMap';
+import type { Tuning } from './tuning';
 import type { TextLine } from './types';
 
 /** `image.data` is shared memory, so posting a page copies no pixels. */
@@ -23,9 +25,9 @@ const recogniserFor = loadOnce(openRecogniser);
 
 /** The steps of reading a page that run in worker threads. */
 export const ocrTasks = {
-  async loadOcr(files: OcrFiles): Promise<void> {
+  async loadOcr(files: OcrFiles): Promise<Tuning> {
     await detectorFor(files);
-    await recogniserFor(files);
+    return (await recogniserFor(files)).tuning;
   },
 
   measureQuality,
@@ -36,6 +38,10 @@ export const ocrTasks = {
 
   findLines({ view, tiles }: { view: View; tiles: TileMap[] }): Box[] {
     return findLines(joinTiles(view, tiles), view);
+  },
+
+  measureSmallPrint({ image, boxes }: { image: RgbImage; boxes: Box[] }): number {
+    return measureSmallPrint(image, boxes);
   },
 
   async readLines({ files, image, boxes }: Page & { boxes: Box[] }): Promise<TextLine[]> {
