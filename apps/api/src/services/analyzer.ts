@@ -26,13 +26,12 @@ export interface LoadedModels {
 /** Pictures in, findings out: the pipeline that the command line and the server share. */
 export class Analyzer {
   readonly models: LoadedModels = {};
-  readonly #pool: WorkerPool;
-  readonly #options: Omit<AnalyzerOptions, 'threads'>;
+  readonly #options: AnalyzerOptions;
+  readonly #pools: Partial<Record<AnalysisKind, WorkerPool>> = {};
   #textReader?: Promise<TextReader>;
   #mealReader?: MealReader;
 
-  constructor({ threads, ...options }: AnalyzerOptions) {
-    this.#pool = startWorkerPool({ threads });
+  constructor(options: AnalyzerOptions) {
     this.#options = options;
   }
 
@@ -41,7 +40,7 @@ export class Analyzer {
     if (kind === 'menu') {
       await Promise.all([this.#startTextReader(), import('./menu/readMenu')]);
     } else {
-      this.#mealReader = await (await import('./meal')).startMealReader(this.#pool, this.#options);
+      this.#mealReader = await (await import('./meal')).startMealReader(this.#poolFor('photo'), this.#options);
       this.models.photo = this.#mealReader.model;
     }
   }
@@ -55,13 +54,19 @@ export class Analyzer {
     }
   }
 
-  close(): Promise<void> {
-    return this.#pool.close();
+  async close(): Promise<void> {
+    await Promise.all(Object.values(this.#pools).map((pool) => pool.close()));
+  }
+
+  /** Meals have workers of their own, so that preparing their model holds up no menu; and fewer, as each loads a copy. */
+  #poolFor(kind: AnalysisKind): WorkerPool {
+    const { threads } = this.#options;
+    return (this.#pools[kind] ??= startWorkerPool({ threads: kind === 'menu' ? threads : Math.ceil(threads / 2) }));
   }
 
   #startTextReader(): Promise<TextReader> {
     return (this.#textReader ??= import('./ocr').then(async ({ startTextReader }) => {
-      const reader = await startTextReader(this.#pool, this.#options);
+      const reader = await startTextReader(this.#poolFor('menu'), this.#options);
       this.models.menu = reader.model;
       return reader;
     }));
