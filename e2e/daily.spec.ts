@@ -1,6 +1,6 @@
 // Living with the app: goals, the log, History, Plus and the phone's storage.
 import sharp from 'sharp';
-import type { Diner } from './testing/diner';
+import { Diner } from './testing/diner';
 import { MENU } from './testing/dishes';
 import { expect, test } from './testing/fixtures';
 import {
@@ -106,10 +106,20 @@ test.describe('the log', () => {
 
   test('a deleted entry comes back with Undo', async ({ diner }) => {
     await diner.open({ eaten: { kcal: 600, proteinG: 30 } });
-    for (const name of [/^Breakfast and lunch/, 'Delete entry']) await diner.tap(name);
+    for (const name of [/^Breakfast/, 'Delete entry']) await diner.tap(name);
     await expect(diner.text('Nothing logged today.')).toBeVisible();
     await diner.tap('Undo');
     await expect(diner.goal('kcal')).toContainText('600 of');
+  });
+
+  test('two browser tabs keep each other’s entries', async ({ diner, context }) => {
+    await diner.open();
+    const other = new Diner(await context.newPage(), diner.url);
+    await other.open();
+    await quickAdd(diner, 'Lunch', '600');
+    await expect(other.goal('kcal')).toContainText('600 of');
+    await quickAdd(other, 'Supper', '700');
+    await expect(diner.goal('kcal')).toContainText('1,300 of');
   });
 
   test('a failed write is shown, and saved once there is room', async ({ diner, page }) => {

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import type { Diner } from './diner';
 
-export const field = ({ page }: Diner, name: string) => page.getByRole('textbox', { name, exact: true });
+export const field = ({ page }: Diner, name: string) =>
+  page.getByLabel(name, { exact: true }).and(page.locator('input:visible'));
 export const choose = ({ page }: Diner, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true }).click();
 export const toggle = ({ page }: Diner, name: RegExp) => page.getByRole('switch', { name });

@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readPicture, writePicture } from '../testing/imageManipulator';
 import { cutIntoPages } from './pageLayout';
 import { PictureError } from './PictureError';

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { onConnected } from '../device/network';
+import { onWrittenElsewhere } from '../device/otherWindows';
 import { analysisStore } from './analyses';
 import { entitlementStore, refreshEntitlement } from './entitlement';
 import { logStore } from './log';
@@ -27,12 +28,20 @@ function resume(): void {
   void refreshEntitlement();
 }
 
+/** Without this, a second browser tab would write its stale copy over the first's changes. */
+function reload(key: string): void {
+  for (const store of [profileStore, entitlementStore]) if (store.key === key) void store.load();
+  logStore.reload(key);
+  analysisStore.reload(key);
+}
+
 /** Starts what must go on while the app is open, and returns the way to stop it. */
 function keepCurrent(): () => void {
   const appState = AppState.addEventListener('change', (state) => (state === 'active' ? resume() : void retryWrites()));
   const stops = [
     useToday.subscribe((today) => void logStore.load(monthOf(today))),
     watchMidnight(),
+    onWrittenElsewhere(reload),
     onConnected(() => void refreshEntitlement()),
     () => appState.remove(),
   ];

@@ -26,8 +26,6 @@ export interface Totals {
   fatG: number;
 }
 
-const toTenths = (grams: number): number => roundTo(grams, 1);
-
 export function baseOf(ranges: Ranges): LogEntry['base'] {
   return {
     kcalMin: roundTo(ranges.kcalMin, 2),
@@ -52,6 +50,7 @@ export function exactRanges({ kcal, proteinG, carbG, fatG }: Totals): Ranges {
   };
 }
 
+/** Calories are whole. Grams are left for the screen to round, since rounding twice can add one. */
 export function entryAmounts({
   base,
   portion,
@@ -60,15 +59,15 @@ export function entryAmounts({
     kcal: Math.round(((base.kcalMin + base.kcalMax) / 2) * portion),
     kcalMin: Math.round(base.kcalMin * portion),
     kcalMax: Math.round(base.kcalMax * portion),
-    proteinG: toTenths(base.proteinG * portion),
-    carbG: toTenths(base.carbG * portion),
-    fatG: toTenths(base.fatG * portion),
+    proteinG: base.proteinG * portion,
+    carbG: base.carbG * portion,
+    fatG: base.fatG * portion,
   };
 }
 
 export function sumEntries(entries: readonly LogEntry[]): Totals {
   const amounts = entries.map(entryAmounts);
-  const sum = (field: keyof Totals): number => toTenths(amounts.reduce((total, each) => total + each[field], 0));
+  const sum = (field: keyof Totals): number => amounts.reduce((total, each) => total + each[field], 0);
   return { kcal: sum('kcal'), proteinG: sum('proteinG'), carbG: sum('carbG'), fatG: sum('fatG') };
 }
 

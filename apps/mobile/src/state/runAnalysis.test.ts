@@ -50,13 +50,14 @@ describe('the quota', () => {
   });
 
   test('a lost answer is refunded when the phone is back, a day and a restart later', async () => {
+    jest.useFakeTimers();
     let app = await withLeft(1);
     server.faults.push('hang');
     const id = await newScan(app);
     void app.runAnalysis(id);
     await settle();
     server.reachable = false;
-    jest.useFakeTimers({ now: Date.now() + 86_400_000 });
+    jest.setSystemTime(Date.now() + 86_400_000);
     app = await restart();
     expect(server.charged.size).toBe(1);
     expect(analysesIn(app)).toMatchObject([{ id, status: 'pending' }]);
@@ -80,6 +81,15 @@ describe('the quota', () => {
     await settle();
     server.portal = undefined;
     expect(left(await restart())).toBe(1);
+  });
+
+  test('Cancel while the result is being saved still costs nothing', async () => {
+    const app = await withLeft(1);
+    const id = await newScan(app);
+    app.analysisStore.use.subscribe(() => app.cancelAnalysis(id));
+    expect(await app.runAnalysis(id)).toMatchObject({ status: 'pending', reason: 'cancelled' });
+    await settle();
+    expect([analysesIn(app)[0].status, server.charged.size, left(app)]).toEqual(['pending', 0, 1]);
   });
 
   test('two scans at once with one left give one result and one refusal', async () => {

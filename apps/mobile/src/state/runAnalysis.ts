@@ -74,6 +74,11 @@ async function attempt(analysis: Analysis, kind: AnalysisKind, signal: AbortSign
     const result = parseResult(kind, answer.resultJson);
     await saveResult(analysis.id, result);
     await updateAnalysis(analysis, { status: 'done', serverId: id, title: titleOf(result) });
+    // Cancel may land while the result is being saved, and the diner has then been told that it cost nothing.
+    if (signal.aborted) {
+      await updateAnalysis(analysis, { status: 'pending', serverId: undefined, title: undefined });
+      throw new ApiError('cancelled');
+    }
     await settleAttempt(id);
     countAnalysis(countBefore);
     return { status: 'done' };

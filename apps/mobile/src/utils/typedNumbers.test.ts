@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseFeetAndInches, parseGrams, parseHeight, parseKcal, parseWeight, roundTo, toPounds } from './typedNumbers';
 
 test.each([

@@ -59,7 +59,7 @@ export function RecipesScreen(): ReactElement {
               hideLabel
               icon="search"
               label="Search recipes"
-              placeholder="Dish or ingredient"
+              placeholder="Search"
               inputMode="search"
               autoCorrect={false}
               value={query}

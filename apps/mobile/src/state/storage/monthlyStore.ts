@@ -13,6 +13,8 @@ export interface Months<T> {
 export interface MonthlyStore<T> {
   use: UseBoundStore<StoreApi<Months<T>>>;
   findMonths: (keys: string[]) => void;
+  /** Reads a key again, if it is one of this store's. */
+  reload: (key: string) => void;
   load: (month: string) => Promise<void>;
   /** Loads the newest month that is not in memory yet, going on past empty ones. */
   loadOlder: () => Promise<void>;
@@ -41,6 +43,15 @@ export function createMonthlyStore<T extends { id: string }>(
     merge: (original, later) => [...new Map([...original, ...later].map((row) => [row.id, row])).values()],
   });
 
+  function findMonths(keys: string[]): string[] {
+    const found = keys
+      .filter((key) => key.startsWith(keyOf('')))
+      .map((key) => key.slice(keyOf('').length))
+      .filter((month) => /^\d{4}-(0[1-9]|1[0-2])$/.test(month));
+    use.setState(({ months }) => ({ months: newestFirst([...months, ...found]) }));
+    return found;
+  }
+
   function load(month: string): Promise<void> {
     const reading =
       loading.get(month) ??
@@ -64,11 +75,9 @@ export function createMonthlyStore<T extends { id: string }>(
     use,
     load,
     loadOlder,
-    findMonths(keys) {
-      const found = keys.filter((key) => key.startsWith(keyOf(''))).map((key) => key.slice(keyOf('').length));
-      use.setState(({ months }) => ({
-        months: newestFirst([...months, ...found.filter((month) => /^\d{4}-(0[1-9]|1[0-2])$/.test(month))]),
-      }));
+    findMonths,
+    reload(key) {
+      for (const month of findMonths([key])) if (loading.delete(month)) void load(month);
     },
     async change(month, edit) {
       await load(month);
