@@ -67,7 +67,7 @@ const measured = measure(compare(heldOut, fitPortions(seen), spreads));
 // The shipped factors use every restaurant, now that the method has been measured without some.
 const factors = fitPortions(chains);
 console.table({
-  'held out, uncalibrated': measure(compare(heldOut, {}, spreads)),
+  'held out, uncalibrated': measure(compare(heldOut, new Map(), spreads)),
   'held out': measured,
   ...(independentsFile && { independents: measure(compare(load(independentsFile), factors, spreads)) }),
 });
@@ -79,7 +79,7 @@ await writeSource(
   /** How far a range reaches on either side of the best estimate, as a share of it. */
   export const RANGE_SPREAD = ${JSON.stringify(spreads)};
 
-  export const PORTION_FACTORS: PortionFactors = ${JSON.stringify(factors)};`,
+  export const PORTION_FACTORS: PortionFactors = new Map(Object.entries<[number, number]>(${JSON.stringify(Object.fromEntries(factors))}));`,
 );
 await writeSource(
   '../../core/src/accuracy.ts',

@@ -1,10 +1,11 @@
 import { readDiets, type DietClaims } from './exclusions/diets';
 import { readMarks, type MarkReading } from './exclusions/marks';
 import type { MenuItemText } from './menuItem';
-import { compose, type Composition } from './plate/compose';
-import { identify, type Identity } from './plate/identify';
+import { compose } from './plate/compose';
+import { identify, isNameless, type Identity } from './plate/identify';
 import { applyMeasures } from './plate/measures';
 import type { PlateItem } from './plate/plate';
+import type { Composition } from './plate/plateBuilder';
 import { bulkOf, dishTraits, type DishTraits } from './plate/portions';
 import { findStyles, followDiet, prepare } from './plate/preparation';
 import { isShakyGuess, isUnknown, present, readItem, type ItemReading } from './text/mentions';
@@ -25,13 +26,14 @@ export interface Draft {
 
 /** Low where we had to guess what the dish is, or what a platter holds. Only printed calories earn high. */
 function confidenceOf(
-  { basis, head, course }: Identity,
+  identity: Identity,
   { name, description }: ItemReading,
   styles: readonly StyleId[],
   isMeasured: boolean,
 ): Draft['confidence'] {
-  if (head && isShakyGuess(head.mention)) return 'low';
-  if (basis === 'nothing' || basis === 'section' || basis === 'description') return 'low';
+  const { basis, head, course } = identity;
+  if (isNameless(identity) || (head && isShakyGuess(head.mention))) return 'low';
+
   const isOpen = !isMeasured && present(description).filter(({ term }) => term.foodId).length < 3;
   const isVague =
     styles.some((style) => style === 'combo' || style === 'platter' || style === 'family') ||

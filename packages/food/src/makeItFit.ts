@@ -3,7 +3,7 @@ import { findIngredient, nutrientsOf, type Food } from './foods';
 import { capitalise } from './notes';
 import { identify } from './plate/identify';
 import { readItem } from './text/mentions';
-import { isCentrepiece, isCoating, isMeat, kindOf } from './plate/kinds';
+import { isCentrepiece, isCoating, isMeat, kindOf, withoutCoating } from './plate/kinds';
 import { roundTo } from './ranges';
 
 interface Part extends PlatePart {
@@ -21,12 +21,9 @@ const MAX_CHANGES = 4;
 const WORTH_ASKING_KCAL = 30;
 const FRIED_SIDES =
   /fries|wedges|hashBrowns|tots|chips|onionRings|gratin|macAndCheese|potatoSalad|mashed|friedPlantain/i;
-const UNCOATED: Readonly<Record<string, string>> = {
-  friedChicken: 'chickenBreast',
-  breadedChicken: 'chickenBreast',
-  batteredFish: 'whiteFish',
-  friedSquid: 'squid',
-};
+/** All that a change can bring in. None holds an excluded food, so a change suits every diner. */
+export const STAND_INS = { side: 'vegetables', bun: 'lettuce', meat: 'chickenBreast', pulse: 'chickpeas' } as const;
+
 /** Doughs and wrappers that a kitchen cannot serve less of. */
 const STRUCTURAL = /crust|pastry|wrapper|filo|flour$|masa|sponge|paper/i;
 
@@ -40,10 +37,11 @@ const kcalDeltaOf = (change: Change) => nutrientsOf(change.grams).kcal;
 function lighten(part: Part, plate: readonly Part[]): Change | undefined {
   const { food, name } = part;
   const hasProtein = plate.some((other) => isCentrepiece(other.food));
-  if (Object.hasOwn(UNCOATED, food.id)) {
+  const bare = withoutCoating(food, part.grams);
+  if (bare) {
     return {
       label: 'Grilled instead of fried',
-      grams: [take(part, 1), { ingredientId: UNCOATED[food.id], grams: part.grams * 0.75 }],
+      grams: [take(part, 1), { ingredientId: bare.food.id, grams: bare.grams }],
     };
   }
   if (kindOf(food) === 'breading' && isCoating(food))
@@ -51,11 +49,14 @@ function lighten(part: Part, plate: readonly Part[]): Change | undefined {
   if (FRIED_SIDES.test(food.id) && hasProtein && food.role === 'side') {
     return {
       label: `Steamed vegetables instead of ${name}`,
-      grams: [take(part, 1), { ingredientId: 'vegetables', grams: 130 }],
+      grams: [take(part, 1), { ingredientId: STAND_INS.side, grams: 130 }],
     };
   }
   if (food.id === 'burgerBun')
-    return { label: 'Lettuce wrap instead of the bun', grams: [take(part, 1), { ingredientId: 'lettuce', grams: 50 }] };
+    return {
+      label: 'Lettuce wrap instead of the bun',
+      grams: [take(part, 1), { ingredientId: STAND_INS.bun, grams: 50 }],
+    };
   switch (food.role) {
     case 'sauce':
       if (COOKED_IN.test(food.id)) return { label: `Ask for less ${name}`, grams: [take(part, 0.5)] };
@@ -102,8 +103,8 @@ function moreProtein(dish: UnrankedDish, protein: Part | undefined, plate: reado
   }
   const isMeatless = !plate.some((part) => isMeat(part.food)) && MEATLESS.test(`${dish.name} ${dish.section ?? ''}`);
   return isMeatless
-    ? { label: 'Add chickpeas or beans', grams: [{ ingredientId: 'chickpeas', grams: 100 }] }
-    : { label: 'Add grilled chicken', grams: [{ ingredientId: 'chickenBreast', grams: 85 }] };
+    ? { label: 'Add chickpeas or beans', grams: [{ ingredientId: STAND_INS.pulse, grams: 100 }] }
+    : { label: 'Add grilled chicken', grams: [{ ingredientId: STAND_INS.meat, grams: 85 }] };
 }
 
 function chooseChanges(dish: UnrankedDish, plate: readonly Part[], remainingKcal: number): Change[] {

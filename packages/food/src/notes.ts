@@ -10,18 +10,19 @@ export const MAX_NOTES = 3;
 /** Cooks differ more over sauce and fat than over anything else. */
 const SAUCE_SPREAD = 0.45;
 const WORTH_A_NOTE_KCAL = 60;
-const LIST = new Intl.ListFormat('en-GB');
 
 export const capitalise = (text: string): string => text[0].toUpperCase() + text.slice(1);
 const aboutGrams = ({ grams, food }: PlateItem) =>
   `about ${Math.max(5, roundTo(grams, grams < 50 ? 5 : 10))} g of ${food.name}`;
+const listed = (names: readonly string[]) =>
+  [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 const richest = (items: readonly PlateItem[]) => items.toSorted((a, b) => kcalOf(b) - kcalOf(a));
 
 function sidesNote(items: readonly PlateItem[]): string | undefined {
   const sides = richest(items.filter(({ origin }) => origin === 'usualSide'));
   if (sides.length === 0) return undefined;
   const named = sides.filter(({ food }) => food.role !== 'cookingFat');
-  const names = LIST.format((named.length > 0 ? named : sides).slice(0, 3).map(({ food }) => food.name));
+  const names = listed((named.length > 0 ? named : sides).slice(0, 3).map(({ food }) => food.name));
   return `Includes the usual ${names}, about ${Math.max(5, roundTo(totalKcal(sides), 10))} kcal`;
 }
 

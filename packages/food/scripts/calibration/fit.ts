@@ -150,5 +150,5 @@ export function fitPortions(all: readonly Example[]): PortionFactors {
   const factorAt = (slot: number) =>
     Math.abs(logFactors[slot]) < negligible ? 1 : Number(Math.exp(logFactors[slot]).toFixed(2));
   const pairs = traits.map((trait, i) => [trait, [factorAt(2 * i), factorAt(2 * i + 1)]] as const);
-  return Object.fromEntries(pairs.filter(([, pair]) => pair.some((factor) => factor !== 1)));
+  return new Map(pairs.filter(([, pair]) => pair.some((factor) => factor !== 1)));
 }

@@ -1,5 +1,4 @@
-import { isEnglish } from '../text/english';
-import { isUnknown, present, type Field, type ItemReading, type Mention } from '../text/mentions';
+import { isForeign, present, type Field, type ItemReading, type Mention } from '../text/mentions';
 import { HAS_CJK } from '../text/tokenize';
 
 const ASIAN_CUES =
@@ -8,13 +7,15 @@ const ASIAN_CUES =
 export const foodsIn = (field: Field): Mention[] =>
   present(field).filter(({ term }) => term.foodId ?? (term.dish && !term.family));
 
-/** A word that is neither one of ours nor plain English may be a food. */
-export const isForeign = (mention: Mention): boolean => isUnknown(mention) && !isEnglish(mention.words);
+/** It is cut off, or so garbled that words we do not know outnumber its foods. */
+export function isIncomplete(description: Field): boolean {
+  return description.cutOff || present(description).filter(isForeign).length > Math.max(2, foodsIn(description).length);
+}
 
 /** The description says what is in the dish: it is whole, it lists foods, and we know most of its words. */
 export function isDescribed({ description }: ItemReading): boolean {
   const foods = foodsIn(description).length;
-  return !description.cutOff && foods >= 2 && present(description).filter(isForeign).length <= 2 * foods;
+  return foods >= 2 && !isIncomplete(description);
 }
 
 /** East Asian cooking, in which we do not assume butter, cream or cheese. */

@@ -1,7 +1,7 @@
 import type { ExclusionKey } from '@menu-calories/core';
 import { getFood } from '../foods';
 import { isMeat } from '../plate/kinds';
-import { isFoodMention, present, type Field, type ItemReading, type Mention } from '../text/mentions';
+import { isFoodMention, type Field, type ItemReading, type Mention } from '../text/mentions';
 import type { MarkReading } from './marks';
 
 export interface DietClaims {
@@ -48,10 +48,8 @@ export function readDiets(
 ): DietClaims {
   const byName = claimedIn([name, otherName]);
   // A code beside a name that says meat or fish was misread, or means that the kitchen can adapt the dish.
-  const namesMeat = present(name).some(
-    (mention) =>
-      !mention.imitation && mention.choice === undefined && mention.term.foodId && isMeat(getFood(mention.term.foodId)),
-  );
+  const namesMeat =
+    name.clearances.length === 0 && name.matches.some(({ term }) => term.foodId && isMeat(getFood(term.foodId)));
   const marked = marks.diets
     .filter((diet) => !(namesMeat && diet.rulesOut.includes('seafood')))
     .flatMap((diet) => diet.rulesOut);

@@ -1,6 +1,6 @@
 import { foodOf } from '../plate/head';
 import { isCentrepiece } from '../plate/kinds';
-import type { Mention } from '../text/mentions';
+import { isListSeparator, type Mention } from '../text/mentions';
 import { isDescribed } from './detail';
 import type { DietClaims } from './diets';
 import { toTags, type Evidence, type Tags } from './evidence';
@@ -16,14 +16,12 @@ export interface TagSources extends Understanding {
 
 /** A heading that lists things, such as "Chicken & Fish", does not speak for a dish that names its own protein. */
 function headingEvidence({ reading: { section }, composition, identity }: TagSources): Evidence[] {
-  const isList = section.mentions.some(
-    ({ term, words, zone }) => zone === 'head' && (term.link === 'and' || term.link === 'or' || /^[,/+]$/.test(words)),
-  );
+  const isList = section.mentions.some((mention) => mention.zone === 'head' && isListSeparator(mention));
   const isSettled =
     composition.items.some((item) => item.stated && isCentrepiece(item.food)) || identity.basis === 'dish';
   return printedEvidence(section).flatMap((found) => {
     const isListed = isList && found.mention.zone === 'head' && found.mention !== identity.head?.mention;
-    if (!found.printed || (isListed && isSettled)) return [];
+    if (!(found.printed || found.sure) || (isListed && isSettled)) return [];
     return { ...found, sure: found.sure && !isListed, reason: `listed under "${found.mention.words}"` };
   });
 }
@@ -46,6 +44,7 @@ function wordEvidence({ reading, composition, marks, diets }: TagSources): Evide
     if (diets.byName.has(found.key) && imitated.has(found.mention.words)) return false;
     return (
       found.printed ||
+      found.sure ||
       !(
         (saysWhichMeat && found.mention.term.foodId === 'meat') ||
         (described && isLongShot(found) && found.mention.field.kind !== 'name')

@@ -1,11 +1,20 @@
+import { FAMILIES_DISHES } from '../data/dishes/west/families';
 import { getFood, type Food } from '../foods';
-import type { Composition } from '../plate/compose';
+import type { Composition } from '../plate/plateBuilder';
 import { familyOf } from '../plate/familyOf';
 import { foodOf } from '../plate/head';
 import type { Identity } from '../plate/identify';
 import { isCentrepiece, kindOf } from '../plate/kinds';
 import type { DishEntry } from '../schema';
-import { isFoodMention, isShakyGuess, present, type Field, type ItemReading, type Mention } from '../text/mentions';
+import {
+  accompanying,
+  isFoodMention,
+  isShakyGuess,
+  present,
+  type Field,
+  type ItemReading,
+  type Mention,
+} from '../text/mentions';
 import { foodsIn, isDescribed, isEastAsian } from './detail';
 import { possibleEvidence, recipeEvidence, type Evidence } from './evidence';
 
@@ -14,6 +23,8 @@ export interface Understanding {
   identity: Identity;
   composition: Composition;
 }
+
+const BARE_FAMILIES = new Set(FAMILIES_DISHES);
 
 /** A table's reason that says "sometimes" or "may" counts only where the menu gives nothing else to go on. */
 export const isLongShot = ({ sure, reason }: Evidence): boolean =>
@@ -37,41 +48,56 @@ function dishEvidence(dish: DishEntry, skips: (food: Food) => boolean): Evidence
   ];
 }
 
-function ownEvidence(
-  { reading, identity, composition: { items, swapped } }: Understanding,
-  withdrawn: (food: Food) => boolean,
-): Evidence[] {
-  const { entry, generic, head, basis } = identity;
-  const isPlaceholder = generic || basis === 'ingredient';
-  const described = isDescribed(reading);
-  const evidence = dishEvidence(
-    entry,
-    (food) => withdrawn(food) || food === swapped?.food || (generic && !items.some((item) => item.food === food)),
+/** Meat or fish with nothing but its cooking fat and seasoning. */
+function isPlainProtein({ parts }: DishEntry): boolean {
+  const [first, ...rest] = Object.keys(parts).map(getFood);
+  return (
+    isCentrepiece(first) &&
+    rest.every(({ id, role }) => role === 'cookingFat' || role === 'seasoning' || id === 'lemon')
   );
-  // What a plain "soup" or "steak" often holds says little once the menu has said more.
-  const saysMore =
-    described ||
-    isEastAsian(reading) ||
-    (basis === 'ingredient' &&
-      (foodsIn(reading.description).length > 0 ||
-        present(reading.name).some((mention) => mention !== head?.mention && isFoodMention(mention))));
-  const kept = evidence.filter(
-    (found) =>
-      found.sure ||
-      !((described && isLongShot(found)) || (isPlaceholder && saysMore && (described || found.key === 'dairy'))),
-  );
+}
 
-  // Only the name is trusted to replace a dish's usual meat: a description may just be listing what else is in it.
-  const by = swapped && foodOf(swapped.by);
-  const isReplaced =
-    generic || (swapped?.by.field.kind !== 'description' && (!by || isCentrepiece(by) || by.id === 'vegetables'));
-  const doubtful = swapped && !isReplaced && !withdrawn(swapped.food) ? recipeEvidence(swapped.food, false) : [];
-  const sides = isPlaceholder
-    ? []
-    : items
-        .filter(({ origin }) => origin === 'usualSide')
-        .flatMap(({ food }) => recipeEvidence(food, false).filter(({ key }) => food.contains.includes(key)));
-  return [...kept, ...doubtful, ...sides];
+/** The entry stands for any sandwich or any piece of fish, so it knows little of this one. */
+function isPlaceholder({ entry, basis, head }: Identity): boolean {
+  return !head?.term.dish || basis === 'ingredient' || BARE_FAMILIES.has(entry) || isPlainProtein(entry);
+}
+
+/** Whether something that a dish often holds is still worth a warning, given what else the menu says. */
+function stillLikely(hint: Evidence, { reading, identity, composition }: Understanding, described: boolean): boolean {
+  const { entry, generic, head, family } = identity;
+  if (isLongShot(hint) && (described || (generic && composition.items.some(({ stated }) => stated)))) return false;
+  if (described && isPlaceholder(identity)) return false;
+  if (hint.key !== 'dairy' || !(isPlaceholder(identity) || family === 'salad')) return true;
+  // A plain steak is often buttered, but not one that the menu sauces some other way.
+  const others = [...present(reading.name), ...foodsIn(reading.description)].filter(
+    (mention) => mention !== head?.mention,
+  );
+  return !isEastAsian(reading) && !(isPlainProtein(entry) && others.some(isFoodMention));
+}
+
+/** Only the name is trusted to replace a dish's usual meat: a description may just be listing what else is in it. */
+function isSurelyReplaced({ by }: NonNullable<Composition['swapped']>): boolean {
+  const food = foodOf(by);
+  return by.field.kind !== 'description' && (!food || isCentrepiece(food) || food.id === 'vegetables');
+}
+
+function ownEvidence(understanding: Understanding, withdrawn: (food: Food) => boolean): Evidence[] {
+  const {
+    reading,
+    identity,
+    composition: { items, swapped },
+  } = understanding;
+  const { entry, generic } = identity;
+  const described = isDescribed(reading);
+  const isGone = (food: Food) =>
+    withdrawn(food) || food === swapped?.food || (generic && !items.some((item) => item.food === food));
+  const isDoubtful = swapped && !generic && !isSurelyReplaced(swapped) && !withdrawn(swapped.food);
+  const sides = isPlaceholder(identity) ? [] : items.filter(({ origin }) => origin === 'usualSide');
+  return [
+    ...dishEvidence(entry, isGone).filter((found) => found.sure || stillLikely(found, understanding, described)),
+    ...(isDoubtful ? recipeEvidence(swapped.food, false) : []),
+    ...sides.flatMap(({ food }) => recipeEvidence(food, false).filter(({ key }) => food.contains.includes(key))),
+  ];
 }
 
 /** A description often opens by saying again, in plainer words, what the name has said: "Tom yum: hot and sour soup". */
@@ -82,33 +108,44 @@ function restates({ field, zone, clause, term }: Mention, { basis, family, entry
     : zone === 'head' && term.dish.course === entry.course && !entry.name.match(/platter|sampler/i);
 }
 
+/** Whether a mention is a second dish, whose recipe counts too: the "egg roll" that a curry comes with. */
+function isAnotherDish(mention: Mention, identity: Identity): boolean {
+  const {
+    term: { dish, foodId, family, style, plain },
+    field,
+    at,
+  } = mention;
+  const { entry, head } = identity;
+  if (!dish || dish === entry || style || plain || mention === head?.mention || head?.used.includes(mention))
+    return false;
+  if (mention.imitation || isShakyGuess(mention) || field.mentions[at - 1]?.term.diet || restates(mention, identity))
+    return false;
+  // A word that is also an ingredient is that ingredient, unless it names a version of this dish.
+  if (foodId)
+    return field.kind === 'name' && !family && identity.family !== undefined && familyOf(dish) === identity.family;
+  return !family || field.kind === 'name';
+}
+
 /** What we know the dish, and any other dish that the text names, to be made of. */
 export function knownEvidence(understanding: Understanding): Evidence[] {
   const { reading, identity, composition } = understanding;
   const { name, otherName, description, section, notes } = reading;
-  const { entry, head } = identity;
   const withdrawn = withdrawnBy([name, otherName, description]);
   const namesProtein = composition.items.some((item) => item.stated && isCentrepiece(item.food));
   const others = [
-    ...[name, otherName, description].flatMap(present),
-    ...[section, ...notes].flatMap(present).filter(({ zone }) => zone !== 'head'),
+    ...present(name),
+    ...present(otherName),
+    ...present(description),
+    ...accompanying([section, ...notes]),
   ]
-    .filter(
-      ({ term: { dish, foodId, family, style, plain }, field }) =>
-        dish && dish !== entry && !foodId && !style && !plain && (!family || field.kind === 'name'),
-    )
-    .filter(
-      (mention) =>
-        mention !== head?.mention && !head?.used.includes(mention) && !mention.imitation && !isShakyGuess(mention),
-    )
-    .filter((mention) => !mention.field.mentions[mention.at - 1]?.term.diet && !restates(mention, identity))
-    .flatMap(({ term, choice, field }) =>
-      dishEvidence(
-        term.dish!,
-        (food) => withdrawn(food) || (food.id === term.dish!.swap && namesProtein && field.kind === 'name'),
-      )
-        .filter((found) => !isLongShot(found) && (found.sure || !term.family))
-        .map((found) => ({ ...found, sure: found.sure && !choice })),
-    );
+    .filter((mention) => isAnotherDish(mention, identity))
+    .flatMap(({ term, choice, field }) => {
+      const dish = term.dish!;
+      const isGone = (food: Food) =>
+        withdrawn(food) || (food.id === dish.swap && namesProtein && field.kind === 'name');
+      return dishEvidence(dish, isGone)
+        .filter((found) => found.sure || !(term.family ?? isLongShot(found)))
+        .map((found) => ({ ...found, sure: found.sure && !choice }));
+    });
   return [...ownEvidence(understanding, withdrawn), ...others];
 }

@@ -11,7 +11,12 @@ import { possibleEvidence, type Evidence } from './evidence';
 function keysOf(match: Phrase, owner: Mention): { key: ExclusionKey; sure: boolean; reason?: string }[] {
   const isWhole = match.start === owner.start && match.end === owner.end;
   const bare = (match.term.allergens ?? [])
-    .filter(({ unsure }) => !unsure || isWhole || !(owner.term.foodId ?? owner.term.dish))
+    .filter(
+      ({ unsure }) =>
+        !unsure ||
+        isWhole ||
+        !(owner.term.foodId ?? (owner.term.dish?.course === 'drink' || owner.term.dish?.course === 'dessert')),
+    )
     .map(({ key, unsure }) => ({ key, sure: !unsure }));
   const food = foodOf(match);
   // The ingredient table knows what its own compounds hold, and a dish's name may use a food's name loosely.
@@ -23,7 +28,7 @@ function keysOf(match: Phrase, owner: Mention): { key: ExclusionKey; sure: boole
     !HAS_CJK.test(owner.words);
   if (!food || !(isWhole || isInsideDish)) return bare;
   const possible =
-    isWhole && !isShakyGuess(owner)
+    isWhole && !isShakyGuess(owner) && !match.term.family
       ? possibleEvidence(food.mayContain).map((found) => ({ ...found, reason: `${food.name}: ${found.reason}` }))
       : [];
   const held =
@@ -31,6 +36,17 @@ function keysOf(match: Phrase, owner: Mention): { key: ExclusionKey; sure: boole
       ? food.contains
       : [];
   return [...bare, ...held.map((key) => ({ key, sure: true })), ...possible];
+}
+
+/** "Milk" is dairy itself, where "pancakes" are only usually made with it. */
+function namesKeyItself(match: Phrase, key: ExclusionKey): boolean {
+  const role = foodOf(match)?.role;
+  return (
+    Boolean(match.term.allergens?.some((group) => group.key === key && !group.unsure)) ||
+    role === 'protein' ||
+    role === 'cheese' ||
+    role === 'topping'
+  );
 }
 
 /** A diet word speaks for the food that follows it: "vegan mayo", "nut-free pesto". */
@@ -76,7 +92,7 @@ export function printedEvidence(field: Field): (Evidence & { mention: Mention })
           key,
           sure: sure && !doubt && covering.length === 0,
           reason: doubt ?? reason ?? (sure ? shown : `the menu says "${words}"`),
-          printed: sure,
+          printed: sure && namesKeyItself(match, key),
           mention,
         };
       });

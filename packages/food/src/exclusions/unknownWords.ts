@@ -1,61 +1,67 @@
 import { EXCLUSION_KEYS, type ExclusionKey } from '@menu-calories/core';
-import { isFoodMention, isShakyGuess, isUnknown, present } from '../text/mentions';
+import { isNameless } from '../plate/identify';
+import { isFoodMention, isForeign, isShakyGuess, isUnknown, present, type Mention } from '../text/mentions';
+import { namesFood } from '../text/phrases';
 import { FAMILIES } from '../words/families';
-import { foodsIn, isDescribed, isEastAsian, isForeign } from './detail';
+import { foodsIn, isDescribed, isEastAsian, isIncomplete } from './detail';
 import type { Evidence } from './evidence';
 import type { Understanding } from './knownDishes';
 
 const UNSAID = 'the menu does not say what is in it';
 const PARTLY_KNOWN = 'we know only part of the name';
-/** What a fanciful English name most often stands for on a plain steak or chicken: bacon and cheese. */
-const TOPPINGS = ['pork', 'dairy'] as const;
+/** What a fanciful English name most often stands for on a plain steak or burger: bacon and cheese. */
+const isTopping = (key: ExclusionKey) => key === 'pork' || key === 'dairy';
+
+const possibly = (keys: readonly ExclusionKey[], reason: string) => keys.map((key) => ({ key, sure: false, reason }));
+
+/** "Thai" or "Hawaiian" points at one key and leaves the rest of the dish open. */
+const onlyHints = ({ term }: Mention) =>
+  Boolean(term.allergens?.every(({ unsure }) => unsure)) && !namesFood(term) && !term.style;
+
+/** A `foreign` word may be any food. A `fanciful` one is English and names none: "Lumberjack". */
+function opennessOf(words: readonly Mention[]): 'foreign' | 'fanciful' | undefined {
+  if (words.some((mention) => isForeign(mention) || isShakyGuess(mention))) return 'foreign';
+  const hidesStuffing = words.some(({ term }) => term.style === 'stuffed') && words.filter(isFoodMention).length < 2;
+  return hidesStuffing || words.some((mention) => isUnknown(mention) || onlyHints(mention)) ? 'fanciful' : undefined;
+}
 
 /** What a name that we understand only in part, or not at all, may be hiding. */
 export function unknownEvidence({ reading, identity, composition: { items } }: Understanding): Evidence[] {
   const { basis, generic, family, course, entry, head } = identity;
-  const words = present(head?.mention.field === reading.otherName ? reading.otherName : reading.name).filter(
+  const { name, otherName, description } = reading;
+  const words = present(head?.mention.field === otherName ? otherName : name).filter(
     (mention) => !head?.used.includes(mention),
   );
-  const hasForeignWord = words.some((mention) => isForeign(mention) || isShakyGuess(mention));
-  const hasUnknownWord = hasForeignWord || words.some(isUnknown);
+  const openness = opennessOf(words);
   const isSavoury = course !== 'dessert' && course !== 'drink';
-  const isNameless = basis === 'nothing' || basis === 'section' || basis === 'description';
-  const namesProtein = items.some(({ stated, food }) => stated && food.role === 'protein');
-  const listsBody =
-    namesProtein || items.some(({ stated, food }) => stated && (food.role === 'cheese' || food.role === 'base'));
+  const mayBeAnyFood = isSavoury && openness === 'foreign';
+  const statedRoles = items.filter(({ stated }) => stated).map(({ food }) => food.role);
+  const namesProtein = statedRoles.includes('protein');
+  const listsBody = namesProtein || statedRoles.includes('cheese') || statedRoles.includes('base');
   // Under a name that may itself be the meat or fish, a list of garnishes explains nothing.
-  if (isDescribed(reading) && !(isNameless && isSavoury && hasForeignWord && !listsBody)) return [];
+  if (isDescribed(reading) && !(isNameless(identity) && mayBeAnyFood && !listsBody)) return [];
+  if (basis === 'nothing' || (head && isShakyGuess(head.mention)))
+    return possibly(EXCLUSION_KEYS, 'we do not know this dish');
 
-  const possibly = (keys: readonly ExclusionKey[], reason: string) => keys.map((key) => ({ key, sure: false, reason }));
   const kind = FAMILIES[family ?? course];
-  const hides = isEastAsian(reading) && isSavoury ? kind.hides.filter((key) => key !== 'dairy') : kind.hides;
-  const partly = hasForeignWord
-    ? hides
-    : hides.filter((key) => course !== 'main' || TOPPINGS.some((topping) => topping === key));
-
-  if (basis === 'nothing') return possibly(EXCLUSION_KEYS, 'we do not know this dish');
-  if (isNameless && hasForeignWord && isSavoury && !(family && kind.carrier && family !== 'salad'))
-    return possibly(EXCLUSION_KEYS, UNSAID);
-  if (isNameless) return possibly(namesProtein && !family ? (hasUnknownWord ? partly : []) : hides, UNSAID);
-  if (reading.description.cutOff && (generic || basis === 'ingredient'))
-    return possibly(hides, 'the description is cut off');
+  const hides = isSavoury && isEastAsian(reading) ? kind.hides.filter((key) => key !== 'dairy') : kind.hides;
+  const hidesInPart = isSavoury && openness !== 'foreign' ? hides.filter(isTopping) : hides;
+  if (isNameless(identity)) {
+    if (mayBeAnyFood && (!kind.carrier || family === 'salad')) return possibly(EXCLUSION_KEYS, UNSAID);
+    return possibly(family || !namesProtein ? hides : openness ? hidesInPart : [], UNSAID);
+  }
+  if (isIncomplete(description) && (generic || basis === 'ingredient')) {
+    return possibly(generic || description.cutOff ? hides : hidesInPart, 'we could not read all of the description');
+  }
   if (generic) {
+    if (mayBeAnyFood && !kind.plainAlone && !namesProtein) return possibly(EXCLUSION_KEYS, PARTLY_KNOWN);
     const namesFilling =
       namesProtein ||
-      [...words, ...foodsIn(reading.description)].some(
-        (mention) => mention !== head?.mention && isFoodMention(mention),
-      );
-    return hasUnknownWord || (!namesFilling && !kind.plainAlone) ? possibly(hides, UNSAID) : [];
+      [...words, ...foodsIn(description)].some((mention) => mention !== head?.mention && isFoodMention(mention));
+    return possibly(openness || !(namesFilling || kind.plainAlone) ? hides : [], UNSAID);
   }
-  if (!hasUnknownWord) return [];
-  if (basis === 'ingredient' || head?.weak) return possibly(partly, PARTLY_KNOWN);
-  const isProteinOpen = entry.swap && !namesProtein && hasForeignWord;
-  return possibly(
-    isProteinOpen
-      ? ['pork', 'seafood']
-      : family && kind.carrier
-        ? hides.filter((key) => TOPPINGS.some((topping) => topping === key))
-        : [],
-    PARTLY_KNOWN,
-  );
+  if (!openness) return [];
+  if (basis === 'ingredient' || head?.weak) return possibly(hidesInPart, PARTLY_KNOWN);
+  if (entry.swap && !namesProtein && mayBeAnyFood) return possibly(['pork', 'seafood'], PARTLY_KNOWN);
+  return possibly(kind.carrier ? hides.filter(isTopping) : [], PARTLY_KNOWN);
 }

@@ -2,7 +2,7 @@ import { CURED_MEATS } from '../data/ingredients/curedMeats';
 import { MEATS } from '../data/ingredients/meats';
 import { POULTRY } from '../data/ingredients/poultry';
 import { SEAFOOD } from '../data/ingredients/seafood';
-import type { Food } from '../foods';
+import { getFood, type Food } from '../foods';
 
 /** Ingredients that stand in for each other. The first of each line is the general word for the rest. */
 const KINDS = [
@@ -53,10 +53,21 @@ export function isCentrepiece(food: Food): boolean {
   return food.role === 'protein' && food.grams >= 70 && kindOf(food) !== 'egg';
 }
 
+const UNCOATED: Readonly<Record<string, string>> = {
+  friedChicken: 'chickenBreast',
+  breadedChicken: 'chickenBreast',
+  batteredFish: 'whiteFish',
+  friedSquid: 'squid',
+};
+const COATED = ['breading', 'batter', 'tempuraBatter', ...Object.keys(UNCOATED)];
+
 export function isCoating(food: Food): boolean {
-  return ['breading', 'batter', 'tempuraBatter', 'friedChicken', 'breadedChicken', 'batteredFish', 'friedSquid'].some(
-    (id) => food.madeOf.has(id),
-  );
+  return COATED.some((id) => food.madeOf.has(id));
+}
+
+/** The meat or fish inside a fried food, which is about three quarters of its weight. */
+export function withoutCoating(food: Food, grams: number): { food: Food; grams: number } | undefined {
+  return Object.hasOwn(UNCOATED, food.id) ? { food: getFood(UNCOATED[food.id]), grams: 0.75 * grams } : undefined;
 }
 
 /** One piece, where a menu counts them: "3 eggs", "2 pancakes". */

@@ -19,6 +19,8 @@ const FRACTION_WORDS: Readonly<Record<string, number>> = { half: 0.5, quarter: 0
 const COOKED_SHARE = 0.75;
 const BONE_IN = /wing|ribs$|tBone|chop|shank|leg$|crab|lobster|mussel|clam|crayfish|roastChicken/i;
 const CRUST_GRAMS_PER_SQUARE_INCH = 1.8;
+const NUTRIENT = /^(?:protein|carbs?|fat)$/;
+const NOT_PIECES = /^(?:k?cal$|calorie|day|hour|month|year|cheese|layer|way|spice|bean)/;
 const MAX_COUNT = 30;
 /** The more pieces an order has, the smaller they tend to be. */
 const COUNT_ELASTICITY = 0.9;
@@ -60,14 +62,7 @@ function readQuantities(field: Field): Quantity[] {
     const next = mentions[i + 1];
     const unit = next?.words === '"' ? 'inch' : next?.term.unit;
     const rest = mentions.slice(i + (unit ? 2 : 1), i + 6);
-    if (
-      rest
-        .slice(0, 2)
-        .some((later) =>
-          /^(?:protein|carb|fat|k?cal|day|hour|month|year|cheese|layer|way|spice|bean)/.test(later.words),
-        )
-    )
-      continue;
+    if (rest.slice(0, 2).some((later) => (unit ? NUTRIENT : NOT_PIECES).test(later.words))) continue;
     const of = rest.find(
       (later) =>
         isFoodMention(later) ||

@@ -1,5 +1,6 @@
 import type { Course } from '@menu-calories/core';
 import { EAST_DISHES } from '../data/dishes/east';
+import { MEXICAN_DISHES } from '../data/dishes/west/mexican';
 import { isFoodMention, isUnknown, present, type ItemReading } from '../text/mentions';
 import { keyOf } from '../text/phrases';
 import { isCourse } from '../words/families';
@@ -7,7 +8,7 @@ import type { Identity } from './identify';
 import { totalKcal, type PlateItem } from './plate';
 
 /** Factors by trait: one for every part of the plate, and a second for its meat, fish, egg or tofu. */
-export type PortionFactors = Readonly<Record<string, readonly [all: number, protein: number]>>;
+export type PortionFactors = ReadonlyMap<string, readonly [all: number, protein: number]>;
 
 /** Traits with how strongly each applies: 1 for all but `bulk`. */
 export type Traits = (readonly [name: string, strength: number])[];
@@ -22,8 +23,11 @@ export interface DishTraits {
 const FACTOR_LIMITS = { min: 0.3, max: 2.2 };
 /** Chains often publish a main without its sides. A diner gets them, so they are never calibrated away. */
 const LEAST_USUAL_SIDE = 0.7;
-/** Chains serve few Asian, Middle Eastern or African mains, and far smaller than laboratories find them at independents. */
-const SERVED_BY_INDEPENDENTS = new Set(EAST_DISHES);
+/**
+ * Mains that keep their written weights. Chains serve few of them, or publish them by the piece, at far less than
+ * laboratories find at independent restaurants.
+ */
+const SERVED_BY_INDEPENDENTS = new Set([...EAST_DISHES, ...MEXICAN_DISHES]);
 const TYPICAL_KCAL: Record<Course, number> = {
   main: 850,
   starter: 500,
@@ -100,7 +104,12 @@ export const takesSharedFactors = ({ measured, origin }: PlateItem): boolean => 
 export const takesProteinFactor = ({ food }: PlateItem): boolean => food.role === 'protein';
 
 function product(traits: Traits, factors: PortionFactors, column: 0 | 1): number {
-  return traits.reduce((result, [name, strength]) => result * (factors[name]?.[column] ?? 1) ** strength, 1);
+  let result = 1;
+  for (const [name, strength] of traits) {
+    const factor = factors.get(name)?.[column];
+    if (factor) result *= strength === 1 ? factor : factor ** strength;
+  }
+  return result;
 }
 
 export function applyPortions(items: readonly PlateItem[], dish: DishTraits, factors: PortionFactors): PlateItem[] {

@@ -15,7 +15,7 @@ export interface FoodTextAssessment {
 const courseOf = ({ dish, family }: Term) => dish?.course ?? (family && FAMILIES[family].course);
 
 export function assessFoodText(text: string): FoodTextAssessment {
-  const { tokens, phrases } = parseText(text);
+  const { tokens, phrases, matches } = parseText(text);
   let letters = 0;
   let foodLetters = 0;
   const sure: Term[] = [];
@@ -32,7 +32,8 @@ export function assessFoodText(text: string): FoodTextAssessment {
   return {
     foodShare: letters ? foodLetters / letters : 0,
     namesDish: courses.length > 0,
-    namesIngredient: sure.some((term) => term.foodId),
+    namesIngredient:
+      sure.some((term) => term.foodId) || (courses.length > 0 && matches.some(({ term }) => term.foodId)),
     course: courses.findLast((course) => course !== 'drink' && course !== 'extra') ?? courses.at(-1),
   };
 }

@@ -1,4 +1,5 @@
 import type { MenuItemText } from '../menuItem';
+import { isEnglish } from './english';
 import { NO_MEANING, namesFood, parseText, wordsOf, type ParsedText, type Phrase } from './phrases';
 import { markSubstitutes, type Clearance } from './substitutes';
 import { tokenize } from './tokenize';
@@ -65,16 +66,22 @@ export const isNumber = (mention: Mention | undefined): boolean =>
   mention?.field.tokens[mention.start].kind === 'number';
 const isOr = (mention: Mention) => mention.term.link === 'or' || isMark(mention, '/');
 
+export const isListSeparator = (mention: Mention): boolean =>
+  mention.term.link === 'and' || isOr(mention) || isMark(mention, ',+');
+
 /** A word that is neither in our vocabulary nor part of a phrase that is. */
 export function isUnknown(mention: Mention): boolean {
   const token = mention.field.tokens[mention.start];
   return mention.term === NO_MEANING && token.kind === 'word' && (token.text.length > 2 || token.text > '\u3400');
 }
 
+/** A word that is neither one of ours nor plain English may be a food. */
+export const isForeign = (mention: Mention): boolean => isUnknown(mention) && !isEnglish(mention.words);
+
 /** A short word that we guessed at may as well be a word of another language. */
 export function isShakyGuess({ field, start, end }: Mention): boolean {
   const token = field.tokens[start];
-  return end - start === 1 && Boolean(token.guessed) && token.text.length < 7;
+  return end - start === 1 && Boolean(token.guessed) && token.text.length < 8;
 }
 
 function splitSentences(mentions: readonly Mention[]): Mention[][] {
@@ -98,9 +105,7 @@ function markAddOns(sentence: readonly Mention[]): void {
       const opensClause =
         i === 0 ||
         isMark(sentence[i - 1], ',(:+') ||
-        (mention.words === 'add' &&
-          !/^(?:we|they|then|and|to|chef)/.test(sentence[i - 1].words) &&
-          isFoodMention(sentence[i - 1]));
+        (mention.words === 'add' && !/^(?:we|they|then|and|to|chef)/.test(sentence[i - 1].words));
       const clauseEnd = scope.findIndex((later) => isMark(later, i === 0 ? ')' : ',)'));
       // Inside a clause ("we add bacon to it", "a sub with ham") only a price close by makes it an offer, as the dish's own may follow.
       const isPriced =
@@ -224,4 +229,9 @@ export function readItem(item: MenuItemText): ItemReading {
 /** What the text says is on the plate. */
 export function present(field: Field): Mention[] {
   return field.mentions.filter((mention) => !mention.absent);
+}
+
+/** What headings and notes say that a dish comes with. */
+export function accompanying(fields: readonly Field[]): Mention[] {
+  return fields.flatMap(present).filter(({ zone }) => zone !== 'head');
 }

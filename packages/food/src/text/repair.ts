@@ -33,7 +33,9 @@ function buildIndex(): RepairIndex {
   const { stems, terms } = lexicon();
   const byShape = new Map<string, string>();
   const byEnd = new Map<string, string[]>();
-  const long = [...stems.keys()].filter((stem) => stem.length >= 4);
+  const long = [...stems.keys()].filter(
+    (stem) => stem.length >= 4 || (stem.length === 3 && terms.get(stem)?.allergens),
+  );
   // Allergen words come first, so that they win a tie.
   for (const stem of new Set([...long.filter((word) => terms.get(word)?.allergens), ...long])) {
     const shape = shapeOf(stem);
@@ -108,7 +110,9 @@ function repair(token: Token): Token[] {
   const { text, stem } = token;
   const sameShape = index.byShape.get(shapeOf(stem));
   const { terms } = lexicon();
-  const root = rootsOf(text).find((candidate) => candidate.length >= 4 && terms.get(stemOf(candidate))?.foodId);
+  const root = rootsOf(text).find(
+    (candidate) => candidate.length >= 4 && isLikelyWord(stemOf(candidate)) && terms.get(stemOf(candidate))?.foodId,
+  );
   if (isEnglish(text))
     return root
       ? [wordToken(root)]

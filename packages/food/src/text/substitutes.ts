@@ -9,7 +9,7 @@ export interface Clearance {
   end: number;
   /** They may mean it after all. */
   unsure: boolean;
-  /** The ingredient that is imitated. */
+  /** The ingredient of the recipe that it replaces. */
   foodId?: string;
 }
 
@@ -34,7 +34,15 @@ export function markSubstitutes(field: Field): void {
       const unsure =
         endsLongerFood ||
         Boolean(rule.loose && material.start < product.start && from(end).some(({ term }) => namesFood(term)));
-      field.clearances.push({ key: rule.key, start, end, unsure, foodId: product.term.foodId });
+      // A dish with peanut butter or coconut milk in it may well have real butter and milk too.
+      const replacesIt = rule.key !== 'dairy' || material.term.diet;
+      field.clearances.push({
+        key: rule.key,
+        start,
+        end,
+        unsure,
+        foodId: replacesIt ? product.term.foodId : undefined,
+      });
       const mention = field.mentions.find(
         (candidate) => candidate.start === product.start && candidate.end === product.end,
       );

@@ -26,7 +26,7 @@ const SIMPLIFIED = new Map(VARIANT_PAIRS.match(/../gu)?.map((pair) => [pair[0], 
 /** Plurals that mean something other than their singular. */
 const PLURAL_ONLY = new Set(
   `fries greens chips sides mains sweets starters appetizers appetisers apps snacks tapas extras toppings sauces dressings salsas entrees
-  plates specials dinners puddings treats breads reds spirits shots bubbles grills subs bites wings favorites favourites classics signatures brats pates peppers pastas paste molhos
+  plates specials dinners puddings treats breads reds spirits shots bubbles grills subs bites wings favorites favourites classics signatures brats ostriche pates peppers pastas paste molhos
   mais pois frais gras cas bas plats pains panes carnes glaces addons ons supplements upgrades sharers shareables sticks tips`.split(
     /\s+/,
   ),
@@ -70,7 +70,9 @@ export function splitTokens(normalised: string): Token[] {
 export function tokenize(text: string): Token[] {
   return splitTokens(
     normalise(text)
-      .replace(/(?<=[a-z]{2})[10](?=[a-z])|(?<=[a-z])[10](?=[a-z]{2})/g, (digit) => (digit === '1' ? 'l' : 'o'))
+      .replace(/(?<=[a-z])[10](?=[a-z])|\b[10](?=[a-z]{5})(?!piece|pound|ounce|person|slice|scoop)/g, (digit) =>
+        digit === '1' ? 'l' : 'o',
+      )
       .replace(/(?<=[a-z])[|!](?=[a-z])/g, 'l')
       .replace(/(?<=\d)\s?(?:''|[”″])/g, '"')
       .replace(/\s[-–—‐]\s|[|•·、・]/g, ',')

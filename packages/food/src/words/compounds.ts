@@ -30,80 +30,47 @@ export interface Substitute {
 }
 
 const MEATLESS = `vegan, vegano, vegana, vegane, veganer, veganes, vegetarian, vegetariano, vegetarisch, vegetarische, vegetal, plant based,
-  plant, meatless, meat free, mock, faux, fake, tempeh, tofu, seitan, soy, soya, beyond, impossible, quorn, 素`;
+  plant, meatless, meat free, mock, faux, fake, tempeh, seitan, beyond, impossible, quorn, 素`;
 const CURED = 'bacon, ham, jamon, jambon, schinken, prosciutto, presunto, pancetta, speck, rasher, 培根, 火腿';
 const SAUSAGES = `sausage, chorizo, salami, pepperoni, kielbasa, andouille, bratwurst, wurst, hot dog, dog, frank, frankfurter, link,
   hot link, mortadella, bologna, salchicha, saucisse, salsiccia, linguica, meatball, ribs, back ribs, spare rib, chop, belly, 香肠`;
 const CUTS =
   'terrine, rillettes, pate, schnitzel, katsu, carnitas, al pastor, char siu, chashu, crackling, chicharron, lomo, lombo, secreto';
 
+const MILKS = 'milk, leche, lait, milch, leite, melk, ミルク, 奶';
+const CREAMS = 'cream, creme, crema, yogurt, yoghurt, joghurt';
+const RED_MEATS = `beef, all beef, lamb, veal, venison, bison, duck, res, ternera, cordero, boeuf, agneau, veau, canard, manzo,
+  agnello, vitello, rind, rinder, kalb, kalbs, lamm, rund, runder, 牛, 牛肉`;
+
+// prettier-ignore
 export const SUBSTITUTES: readonly Substitute[] = [
-  { key: 'pork', madeOf: MEATLESS, products: `pork, pulled pork, blt, ${CURED}, ${SAUSAGES}, ${CUTS}` },
-  {
-    key: 'pork',
-    madeOf: `beef, all beef, lamb, veal, venison, bison, duck, halal, kosher, res, ternera, cordero, boeuf, agneau, veau, canard, manzo,
-      agnello, vitello, rind, rinder, kalb, kalbs, lamm, rund, runder, 牛, 牛肉`,
-    products: `${CURED}, ${SAUSAGES}, ${CUTS}`,
-  },
-  {
-    key: 'pork',
-    madeOf: 'turkey, pavo, dinde, tacchino, pute, puten, peru, kalkoen, veggie',
-    products: `${CURED}, ${SAUSAGES}`,
-    loose: true,
-  },
-  {
-    key: 'pork',
-    madeOf: 'chicken, pollo, poulet, volaille, geflugel, hahnchen, frango, kip, chicken apple, 鸡肉',
-    products: SAUSAGES,
-    loose: true,
-  },
-  {
-    key: 'pork',
-    madeOf:
-      'chicken, pollo, turkey, tofu, jackfruit, mushroom, cauliflower, tuna, salmon, mackerel, trout, vegetable, 鸡',
-    products: `${CUTS}, belly`,
-  },
-  {
-    key: 'pork',
-    madeOf: 'zucchini, courgette, eggplant, aubergine, coconut, carrot, shiitake',
-    products: 'bacon',
-    loose: true,
-  },
+  { key: 'pork', madeOf: `${MEATLESS}, halal, kosher`, products: `pork, pulled pork, blt, ${CURED}, ${SAUSAGES}, ${CUTS}` },
+  { key: 'pork', madeOf: RED_MEATS, products: `${SAUSAGES}, ${CUTS}` },
+  { key: 'pork', madeOf: RED_MEATS, products: CURED, loose: true },
+  { key: 'pork', madeOf: 'turkey, pavo, dinde, tacchino, pute, puten, peru, kalkoen, veggie, tofu', products: `${CURED}, ${SAUSAGES}`, loose: true },
+  { key: 'pork', madeOf: 'chicken, pollo, poulet, volaille, geflugel, hahnchen, frango, kip, chicken apple, 鸡肉', products: SAUSAGES, loose: true },
+  { key: 'pork', madeOf: 'chicken, pollo, turkey, tofu, jackfruit, cauliflower, tuna, salmon, mackerel, trout, vegetable, 鸡', products: `${CUTS}, belly` },
+  { key: 'pork', madeOf: 'zucchini, courgette, eggplant, aubergine, coconut, carrot, shiitake', products: 'bacon', loose: true },
+  { key: 'pork', madeOf: 'soy, soya, soja', products: 'chorizo, sausage, bacon', loose: true },
   { key: 'pork', madeOf: 'corn', products: 'ribs' },
+  { key: 'seafood', madeOf: MEATLESS, products: 'fish, fish sauce, oyster sauce, tuna, shrimp, prawn, crab, crab cake, scallop, salmon, caviar, calamari, dashi, caesar' },
   {
-    key: 'seafood',
-    madeOf: MEATLESS,
-    products:
-      'fish, fish sauce, oyster sauce, tuna, shrimp, prawn, crab, crab cake, scallop, salmon, caviar, calamari, dashi, caesar',
+    key: 'dairy',
+    madeOf: 'vegan, vegano, vegana, vegane, veganer, veganes, vegetal, plant based, plant, dairy free, non dairy, nondairy, violife, daiya',
+    products: `${MILKS}, ${CREAMS}, butter, ice cream, whipped cream, sour cream, latte, cheese, cream cheese, cheddar, mozzarella, parmesan, feta,
+      ricotta, queso, fromage, kase, kaas, ranch, alfredo, tzatziki, gelato, pesto, caesar`,
   },
   {
     key: 'dairy',
-    madeOf: `vegan, vegano, vegana, vegane, veganer, veganes, vegetal, plant based, plant, dairy free, non dairy, nondairy, soy, soya, soja, soia, オーツ,
-      oat, hafer, avena, avoine, haver, coconut, coco, cocco, kokos, ココナッツ, 椰, 燕麦`,
-    products: `milk, cream, creme, crema, butter, yogurt, yoghurt, ice cream, whipped cream, sour cream, leche, lait, latte, milch, leite,
-      melk, joghurt, ミルク, 奶`,
+    madeOf: `soy, soya, soja, soia, oat, hafer, avena, avoine, haver, coconut, coco, cocco, kokos, almond, cashew, rice, hemp, macadamia, nut,
+      almendra, amande, mandorla, mandel, amandel, オーツ, ココナッツ, アーモンド, 椰, 燕麦, 杏仁`,
+    products: `${MILKS}, latte`,
   },
+  { key: 'dairy', madeOf: 'soya, soja, oat, coconut, coco, cocco, kokos, cashew', products: CREAMS, loose: true },
+  { key: 'dairy', madeOf: 'cashew, tofu', products: 'cheese, ricotta, queso', loose: true },
   {
     key: 'dairy',
-    madeOf: 'almond, cashew, rice, hemp, macadamia, nut, almendra, amande, mandorla, mandel, amandel, アーモンド, 杏仁',
-    products: 'milk, leche, lait, latte, milch, melk, ミルク, 奶',
-  },
-  {
-    key: 'dairy',
-    madeOf: 'vegan, vegano, vegana, vegane, veganer, plant based, dairy free, non dairy, nondairy, violife, daiya',
-    products:
-      'cheese, cream cheese, cheddar, mozzarella, parmesan, feta, ricotta, queso, fromage, kase, kaas, ranch, alfredo, tzatziki, gelato, pesto, caesar',
-  },
-  {
-    key: 'dairy',
-    madeOf: 'cashew, almond, tofu',
-    products: 'cheese, cream, crema, ricotta, queso, yogurt',
-    loose: true,
-  },
-  {
-    key: 'dairy',
-    madeOf:
-      'peanut, almond, cashew, pistachio, hazelnut, ピーナッツ, nut, sunflower, seed, cacahuete, cacahuate, mani, arachidi, amendoim, erdnuss, pinda',
-    products: 'butter, beurre, mantequilla, crema, burro, manteiga, kaas, バター',
+    madeOf: 'peanut, almond, cashew, pistachio, hazelnut, nut, sunflower, seed, cacahuete, cacahuate, mani, arachidi, amendoim, erdnuss, pinda, ピーナッツ',
+    products: 'butter, beurre, mantequilla, burro, manteiga, kaas, バター',
   },
 ];

@@ -42,7 +42,7 @@ const families = {
   nachos: { name: 'nachos', words: 'nachos', course: 'starter', carrier: true, plainAlone: true, hides: ['pork', 'dairy'], parts: { tortillaChips: 140, cheese: 100, salsa: 70, sourCream: 40 } },
   omelette: { name: 'omelette', words: 'omelette, omelet, omelett, omelete, omlette, scramble, scrambler, frittata, オムレツ', course: 'main', carrier: true, hides: ['pork', 'dairy'], parts: { egg: 170, oil: 14 } },
   breakfast: { name: 'cooked breakfast', words: 'breakfast, brunch, skillet, benedict, benny, desayuno, petit dejeuner, colazione, fruhstuck, ontbijt, cafe da manha, 早餐, 朝食', course: 'main', hides: ['pork', 'dairy'], parts: { friedEgg: 100, homeFries: 150, bread: 60, oil: 10 } },
-  pancake: { name: 'pancakes', words: 'pancake, hotcake, flapjack, waffle, french toast, griddle, crepe, galette, pannenkoek, pannenkoeken, pfannkuchen, gaufre', course: 'main', carrier: true, plainAlone: true, hides: ['dairy', 'nuts'], parts: { pancake: 220, syrup: 45, butter: 12 } },
+  pancake: { name: 'pancakes', words: 'pancake, hotcake, flapjack, waffle, french toast, griddle, crepe, galette, pannenkoek, pannenkoeken, pfannkuchen, gaufre', course: 'main', carrier: true, plainAlone: true, hides: ['pork', 'dairy', 'nuts'], parts: { pancake: 220, syrup: 45, butter: 12 } },
   bagel: { name: 'bagel', words: 'bagel', course: 'main', carrier: true, plainAlone: true, hides: ['dairy'], parts: { bagel: 115 } },
   pasta: {
     name: 'pasta',

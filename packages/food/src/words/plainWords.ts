@@ -19,6 +19,13 @@ export const KITCHEN_WORDS = `
   bianco bianca rosso rossa nero frisch frische frischer frischem hausgemacht hausgemachte hausgemachtem sosse brust teller scheiben
   白 红 黄 青 黑 大 小 中 香 脆 嫩 鲜 甜 酸 咸 冰 热 凉 干 手 切 丝 片 块 丁 条 拌 汁 酱 椒 味 式 风味 招牌 特色 特制 秘制 家常 精品 经典 传统 手工 时 清 原味 铁板 砂锅
   の 生 塩 風 国产 自家制 定番 盛り
+  banado banada banados banadas cubierto cubierta preparado preparada marinado marinada horneado horneada hecho hecha servido servida
+  acompanado acompanada aderezo cama trozos laminas cubos tiras mezcla toque base rico rica delicioso deliciosa suave crujiente tierno jugoso
+  estilo receta especialidad ingredientes temporada guarnicion rodajas finas fina cocido cocida dorado dorada caliente frio fria mixtas
+  accompagne garni nappe marine lit morceaux tranches copeaux fondant croustillant saison assortiment facon recette fines gratinees petits
+  servito servita letto scaglie fette cotto cotta croccante stagione condito ripiena nostrano selezione fonduto gusto dop igp
+  art serviert gemischter gemischte gemischtem beilage hausgemachter feine feiner feinem zarte zarter knackig wurzig dazu stucke streifen
+  servido acompanhado tempero temperado fatias pedacos moda geserveerd diverse verschillende stukjes plakjes
   caseiro molho file prato vers verse huisgemaakte saus
 `;
 
@@ -29,6 +36,8 @@ export const FILLER_WORDS = `
   new old fashioned real authentic premium gourmet artisan quality perfect perfectly delicious tasty simple basic standard everyday daily day
   today hand slow lightly generous extra added size sized menu item items number no table guest person people price market contains contain
   la le les el los las lo il un una une uno unos der die das dem den ein eine einem het een os um uma su sus nuestro nuestra notre nostra
+  que muy mas para por este esta nuestros nuestras encima recien dans ses son nos vos per nel nella sul sulla delle degli dei della
+  aus vom zum zur nach unser unsere einer nas dos das uit onze eleccion persona personne personen
   casa clasico clasica classique classico classica klassisch tradicional bio cal kcal calories unless noted freedelivery freerefill non
 `;
 
@@ -41,4 +50,4 @@ export const OTHER_WORDS = `
 
 /** Aliases that mean something else far more often than they mean the food, in another language or in English. */
 export const FALSE_FRIENDS =
-  'the, pan, bar, sale, room, pain, brand, house, special, side, hot, plain, green, red, white, wild, rare, die, en, pie de, mar, sin, con, son, an, as, come, dress, fond, col, door, back, light, original, classic, regular, grain, leaves, patty, patties, cons, medallions, kung, don, chip, ball, stick, ring, late';
+  'the, pan, bar, sale, room, pain, brand, house, special, side, hot, plain, green, red, white, wild, rare, die, en, pie de, mar, sin, con, son, an, as, come, dress, fond, col, door, back, light, original, classic, regular, grain, leaves, patty, patties, cons, medallions, don, chip, ball, stick, ring, late';

@@ -53,7 +53,7 @@ export const KOREAN_DISHES: DishEntry[] = [
   { name: 'Dubu kimchi', aliases: 'tofu kimchi, 두부김치, dooboo kimchi', course: 'starter', parts: { tofu: 220, kimchi: 150, porkBelly: 55, sesameOil: 8 } },
   { name: 'Gyeran jjim', aliases: 'korean steamed egg, 계란찜, gaeran jjim, gyeran mari', course: 'side', parts: { egg: 140, anchovyBroth: 90, sesameOil: 3 } },
   { name: 'Yukhoe', aliases: 'yuk hwe, 육회', course: 'starter', parts: { beef: 110, egg: 18, bulgogiMarinade: 22, pineNut: 5 } },
-  { name: 'Soondae', aliases: 'korean blood sausage, 순대', course: 'starter', parts: { glassNoodles: 120, pork: 55, liver: 35, lard: 10 } },
+  { name: 'Soondae', aliases: 'sundae gukbap, sundae guk, soondae gukbap, korean blood sausage, 순대', course: 'starter', parts: { glassNoodles: 120, pork: 55, liver: 35, lard: 10 } },
   { name: 'Korean corn dog', aliases: 'korean hot dog', course: 'starter', parts: { sausage: 35, mozzarella: 35, dumplingWrapper: 50, pankoCrust: 28, sugar: 6 }, pieces: 1 },
   { name: 'Corn cheese', aliases: '콘치즈', course: 'side', parts: { corn: 150, mozzarella: 50, mayonnaise: 24, butter: 6 } },
   { name: 'Hotteok', aliases: '호떡', course: 'dessert', parts: { dumplingWrapper: 50, sugar: 20, peanut: 8, oil: 9 }, pieces: 1, mayContain: { dairy: 'often made with milk' } },
