@@ -42,8 +42,17 @@ export function findLetterBand({ coverage, width, height }: Ink): LetterBand {
     const shift = Math.round(bottom - baseline);
     for (let row = 0; row < height; row++) aligned[row] += rows[row + shift] ?? 0;
   }
-  const ascenders = Math.max(0, Math.floor(baseline - 1.2 * body));
-  return { baseline, body, tall: baseline - edgeOf(aligned, ascenders, -1, aligned[ascenders] / 2) };
+  return { baseline, body, tall: baseline - topOfAscenders(aligned, baseline, body) };
+}
+
+/** Finds roughly where the ink ends, sees how much the ascenders hold just below that, and takes half of it as the edge. */
+function topOfAscenders(rows: Float32Array, baseline: number, body: number): number {
+  const middle = Math.floor(baseline - body / 2);
+  // What is left between this line and the one above.
+  const floor = Math.min(...rows.subarray(0, middle + 1));
+  const end = edgeOf(rows, middle, -1, floor + 0.04 * rows[middle]);
+  const ascenders = rows[Math.floor(end + 0.15 * (baseline - end))];
+  return edgeOf(rows, middle, -1, (Math.min(ascenders, rows[middle]) + floor) / 2);
 }
 
 /** Walks from a row until the ink falls below a level. */
@@ -60,7 +69,7 @@ export function capHeight({ body, tall }: LetterBand, text: string): number {
   const short = count(/[acegijmnopqrstuvwxyz]/g);
   const rising = count(/[\p{Lu}\p{Lo}\p{N}bdfhkl]/gu);
   if (short <= 0.6 * rising) return body;
-  // Without ascenders, or where they run into the line above, the small letters give the size.
-  if (rising === 0 || tall > 1.75 * body) return body / X_HEIGHT;
-  return rising > 0.5 * short && tall < 1.26 * body ? body : tall;
+  // With too few ascenders to show, or where they run into the line above, the small letters give the size.
+  const sparse = rising < 0.3 * short && tall < 1.15 * body;
+  return sparse || tall > 1.75 * body ? body / X_HEIGHT : Math.max(body, tall);
 }

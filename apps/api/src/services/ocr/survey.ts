@@ -1,6 +1,7 @@
 import type { RgbImage } from '../images/decodeImage';
 import { clamp, type Box } from './geometry';
 import { findInk, type Ink } from './ink';
+import { findLeaders, findPeaks, type Leader } from './leaders';
 import { findLetterBand, type LetterBand } from './letterBand';
 import { sampleBox, scratchFloats } from './sample';
 
@@ -15,10 +16,11 @@ export interface Survey {
   box: Box;
   ink: Ink;
   band: LetterBand;
-  /** For each column, how much of the letters' height is inked. */
+  /** For each column, how much of the letters' height is inked, leaders aside. */
   columns: Float32Array;
   /** The stretches worth reading: all but the middle of long gaps and of dot leaders. */
   spans: Span[];
+  leaders: Leader[];
   /** How many pen strokes a path along the letters crosses for each column. A letter has one or two. */
   strokesPerColumn: number;
 }
@@ -39,10 +41,12 @@ export function surveyLine(image: RgbImage, box: Box): Survey {
   const ink = findInk(sampleBox(image, box, width, ROWS, cropBuffer));
   const band = findLetterBand(ink);
   const columns = columnInk(ink, band);
+  const leaders = findLeaders(ink, band);
+  for (const { from, to } of leaders) columns.fill(0, from, to);
   const spans = writtenSpans(columns, band.body);
   const written = spans.reduce((sum, { from, to }) => sum + to - from - SPAN_MARGIN * band.body, 0);
-  const strokes = spans.reduce((sum, span) => sum + countStrokes(ink, band, span), 0);
-  return { box, ink, band, columns, spans, strokesPerColumn: strokes / Math.max(band.body, written) };
+  const strokes = spans.reduce((sum, span) => sum + countStrokes(ink, band, span, columns), 0);
+  return { box, ink, band, columns, spans, leaders, strokesPerColumn: strokes / Math.max(band.body, written) };
 }
 
 function columnInk({ coverage, width, height }: Ink, { baseline, body }: LetterBand): Float32Array {
@@ -66,19 +70,17 @@ function writtenSpans(columns: Float32Array, body: number): Span[] {
   return spans.length > 0 ? spans : [{ from: 0, to: columns.length }];
 }
 
-function countStrokes({ coverage, width, height }: Ink, { baseline, body }: LetterBand, { from, to }: Span): number {
+function countStrokes(
+  { coverage, width, height }: Ink,
+  { baseline, body }: LetterBand,
+  { from, to }: Span,
+  columns: Float32Array,
+): number {
   const paths = [0.3, 0.5, 0.7];
   let strokes = 0;
   for (const share of paths) {
     const row = clamp(Math.floor(baseline - share * body), 0, height - 1) * width;
-    let [rising, extreme] = [true, 0];
-    for (let at = row + from; at < row + to; at++) {
-      const change = rising ? coverage[at] - extreme : extreme - coverage[at];
-      if (change < 0 || change > STROKE_SWING) extreme = coverage[at];
-      if (change <= STROKE_SWING) continue;
-      if (rising) strokes++;
-      rising = !rising;
-    }
+    strokes += findPeaks(coverage, row + from, row + to, STROKE_SWING).filter((at) => columns[at - row] > 0).length;
   }
   return strokes / paths.length;
 }

@@ -19,7 +19,10 @@ export const CAREFUL: Tuning = { details: [FULL_DETAIL], letterCells: { least: 5
 
 /** PP-OCRv6 reads most lines at two thirds of the height, and knows when it has not. Older models do neither. */
 export const V6: Tuning = {
-  details: [{ rows: 32, stepsPerStroke: 1.55 }, FULL_DETAIL],
+  details: [
+    { rows: 32, stepsPerStroke: 1.5 },
+    { ...FULL_DETAIL, stepsPerStroke: 1.75 },
+  ],
   letterCells: { least: 4.5, best: 5.8 },
 };
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import onnxProto, { type onnx as Onnx } from 'onnx-proto';
 
 const { ModelProto, NodeProto, TensorProto, AttributeProto } = onnxProto.onnx;
@@ -18,7 +19,6 @@ export class Graph {
   private readonly model: Onnx.ModelProto;
   private readonly proto: Onnx.IGraphProto;
   private readonly constants = new Map<string, Onnx.ITensorProto>();
-  private names = 0;
 
   constructor(bytes: Uint8Array) {
     this.model = ModelProto.decode(bytes);
@@ -85,7 +85,7 @@ export class Graph {
   }
 
   newName(): string {
-    return `rewritten/${this.names++}`;
+    return randomUUID();
   }
 
   producer(value: string): Node | undefined {
