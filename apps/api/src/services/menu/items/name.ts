@@ -1,6 +1,8 @@
 import type { Fragment } from '../layout/fragment';
 import { HAN_OR_KANA, type Letter } from '../layout/run';
 import type { PageRoles } from '../roles/classify';
+import { minBy } from '../statistics';
+import { ANY_PRICE } from '../text/figures';
 import type { Legend } from '../text/marks';
 import { trim } from '../text/trimmings';
 import { joinLines } from './entries';
@@ -40,12 +42,21 @@ function closeBrackets(name: string): string {
   return name.lastIndexOf('(') > name.lastIndexOf(')') ? `${name})` : name;
 }
 
+/** Where a name stops short of the end of its line: at a list of ingredients, a price, or where the line model says. */
+function findEnd(line: Fragment, roles: PageRoles): number | undefined {
+  const ends = [INGREDIENT_LIST.exec(line.text)?.index, ANY_PRICE.exec(line.text)?.index, roles.nameEndOf(line)];
+  return minBy(
+    ends.filter((end) => end !== undefined && end > 1),
+    Number,
+  );
+}
+
 /** An item's name as printed, without its number, price and marks. */
 export function readName(lines: readonly Fragment[], roles: PageRoles, legend: Legend): ItemName {
   const parts: string[] = [];
   const read: Omit<ItemName, 'name'> = { letters: [], rest: [], codes: [] };
   for (const [index, line] of lines.entries()) {
-    const end = INGREDIENT_LIST.exec(line.text)?.index || roles.nameEndOf(line);
+    const end = findEnd(line, roles);
     const trimmed = trim(line.text.slice(0, end), legend);
     const text = end === undefined ? line.text : line.text.slice(0, trimmed.end || end);
     const wraps = end === undefined && index < lines.length - 1;

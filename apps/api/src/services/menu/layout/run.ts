@@ -20,7 +20,9 @@ export interface Run {
 export const HAN_OR_KANA = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー]/u;
 
 export function textOf(letters: readonly Letter[]): string {
-  return letters.map((letter) => letter.char).join('');
+  let text = '';
+  for (const letter of letters) text += letter.char;
+  return text;
 }
 
 function halfWidth(letter: Letter, height: number): number {

@@ -21,6 +21,7 @@ const PLAIN_FORMS: Record<string, string> = {
 };
 
 function plainForm(char: string): string {
+  if (char <= '~') return char;
   const compatible = char.normalize('NFKC');
   return PLAIN_FORMS[char] ?? (compatible.length === 1 ? compatible : char);
 }
@@ -64,12 +65,25 @@ export function straighten(page: PageText): Run[] {
   return legible
     .filter((line) => Math.abs(line.angle - tilt) < MAX_STRAY_ANGLE || line.width < 3 * line.height)
     .map((line) => {
-      const letters = [...line.text].flatMap((char, index): Letter[] => {
-        const { offset, ...glyph } = line.glyphs[index];
-        const along = offset - line.width / 2;
-        const [pageX, pageY] = [line.x + along * Math.cos(line.angle), line.y + along * Math.sin(line.angle)];
-        return char.length > 1 ? [] : [{ ...glyph, char: plainForm(char), x: across(pageX, pageY), pageX, pageY }];
-      });
+      const [lineCos, lineSin] = [Math.cos(line.angle), Math.sin(line.angle)];
+      const letters = [...line.text]
+        .map((char, index): Letter => {
+          const { offset, confidence, rival, spaceBefore, stroke, ink } = line.glyphs[index];
+          const pageX = line.x + (offset - line.width / 2) * lineCos;
+          const pageY = line.y + (offset - line.width / 2) * lineSin;
+          return {
+            char: plainForm(char),
+            x: across(pageX, pageY),
+            pageX,
+            pageY,
+            confidence,
+            rival,
+            spaceBefore,
+            stroke,
+            ink,
+          };
+        })
+        .filter((letter) => letter.char.length === 1);
       const [x, y] = [across(line.x, line.y), down(line.x, line.y)];
       return sliceRun({ letters, y: y - x * (fan(y) + bow(x / 2)), height: line.height }, 0);
     })

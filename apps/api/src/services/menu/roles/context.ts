@@ -16,7 +16,7 @@ export type Beliefs = Float32Array[];
  * neighbours and of the lines set like it, which is how a page teaches the model its own style.
  */
 export function passInputs(profiles: readonly Profile[], beliefs?: Beliefs): Float32Array[] {
-  if (!beliefs) return profiles.map((profile) => Float32Array.from(profile.features));
+  if (!beliefs) return profiles.map((profile) => new Float32Array(profile.features));
   const beliefOf = new Map(profiles.map(({ fragment }, index) => [fragment, beliefs[index]]));
   const about = (fragment?: Fragment): Iterable<number> => (fragment && beliefOf.get(fragment)) ?? zeros(ROLES.length);
   const looks = profiles.map((profile) => profile.look);
@@ -31,16 +31,18 @@ export function passInputs(profiles: readonly Profile[], beliefs?: Beliefs): Flo
   return profiles.map(({ fragment, look, peers, features }) => {
     const { above, below, before, after } = fragment;
     const peerWeight = peers.reduce((total, { weight }) => total + weight, 0.3);
-    return Float32Array.from([
-      ...features,
-      ...[above, above?.above, below, below?.below, after, gapBefore(fragment) < 3 ? before : undefined].flatMap(
-        (other) => [...about(other)],
-      ),
-      ...ROLES.map(
-        (_, role) => peers.reduce((total, { index, weight }) => total + weight * beliefs[index][role], 0) / peerWeight,
-      ),
-      ...typical.flatMap((other) => contrast(look, other)),
-      ...shares,
-    ]);
+    return new Float32Array(
+      features.concat([
+        ...[above, above?.above, below, below?.below, after, gapBefore(fragment) < 3 ? before : undefined].flatMap(
+          (other) => [...about(other)],
+        ),
+        ...ROLES.map(
+          (_, role) =>
+            peers.reduce((total, { index, weight }) => total + weight * beliefs[index][role], 0) / peerWeight,
+        ),
+        ...typical.flatMap((other) => contrast(look, other)),
+        ...shares,
+      ]),
+    );
   });
 }

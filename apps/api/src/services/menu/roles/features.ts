@@ -15,7 +15,7 @@ import {
   STARTS_WITH_LINK,
   TOTALS,
 } from '../text/vocabulary';
-import { averageLook, contrast, CONTRAST_WIDTH, likeness, lookOf, squash, type Look } from './look';
+import { averageLook, contrast, CONTRAST_WIDTH, countOf, likeness, lookOf, squash, type Look } from './look';
 
 /** What is known of a fragment before any role is guessed. Changing a feature means training the line model again. */
 export interface Profile {
@@ -27,10 +27,6 @@ export interface Profile {
 }
 
 const PEER_SEARCH = 45;
-
-export function countOf(text: string, pattern: RegExp): number {
-  return text.match(pattern)?.length ?? 0;
-}
 
 export function toNumbers(values: readonly unknown[]): number[] {
   return values.map((value) => (typeof value === 'number' ? value : value ? 1 : 0));

@@ -13,20 +13,32 @@ export interface Look {
   han: number;
 }
 
+const LETTERS = /\p{L}/gu;
+const HAN_LETTERS = new RegExp(HAN_OR_KANA, 'gu');
+
+export function countOf(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}
+
 export function lookOf(letters: readonly Letter[], height: number): Look {
-  const alphabetic = letters.filter((letter) => /\p{L}/u.test(letter.char));
-  const steps = letters
-    .slice(1)
-    .flatMap((letter, at) => (letter.char === ' ' || letters[at].char === ' ' ? [] : [letter.x - letters[at].x]));
-  const longWords = textOf(letters).match(/\p{L}{4,}/gu) ?? textOf(letters).match(/\p{L}+/gu) ?? [];
+  const text = textOf(letters);
+  const inked = letters.filter((letter) => letter.char >= 'A');
+  const letterCount = countOf(text, LETTERS) || 1;
+  const longWords = text.match(/\p{L}{4,}/gu) ?? text.match(/\p{L}+/gu) ?? [];
+  let [span, steps] = [0, 0];
+  for (let at = 1; at < letters.length; at++) {
+    if (text[at] === ' ' || text[at - 1] === ' ') continue;
+    span += letters[at].x - letters[at - 1].x;
+    steps++;
+  }
   return {
     height: Math.log(height),
-    pitch: Math.log(Math.max(1, mean(steps) || 0.7 * height)),
-    stroke: Math.log(Math.max(0.5, median(alphabetic.map((letter) => letter.stroke)))),
-    ink: [0, 1, 2].map((channel) => median(alphabetic.map((letter) => letter.ink[channel])) / 255),
-    upper: share(alphabetic, (letter) => /\p{Lu}/u.test(letter.char)),
+    pitch: Math.log(Math.max(1, steps ? span / steps : 0.7 * height)),
+    stroke: Math.log(Math.max(0.5, median(inked.map((letter) => letter.stroke)))),
+    ink: [0, 1, 2].map((channel) => mean(inked.map((letter) => letter.ink[channel])) / 255),
+    upper: countOf(text, /\p{Lu}/gu) / letterCount,
     title: share(longWords, (word) => /^\p{Lu}/u.test(word)),
-    han: share(alphabetic, (letter) => HAN_OR_KANA.test(letter.char)),
+    han: countOf(text, HAN_LETTERS) / letterCount,
   };
 }
 

@@ -4,8 +4,8 @@ import { priceCountOf, type Fragment } from '../layout/fragment';
 import { share } from '../statistics';
 import { DESCRIBES, ENDS_IN_LINK, STARTS_WITH_LINK } from '../text/vocabulary';
 import type { Role } from './context';
-import { countOf, toNumbers, zeros } from './features';
-import { contrast, CONTRAST_WIDTH, lookOf, squash } from './look';
+import { toNumbers, zeros } from './features';
+import { contrast, CONTRAST_WIDTH, countOf, lookOf, squash } from './look';
 
 /** A place in a name's line where a description might begin, as in "Frittata - eggs, squash and onion". */
 export interface NameEnd {
@@ -74,7 +74,7 @@ export function nameEndFinder(roleOf: ReadonlyMap<Fragment, Role>): (fragment: F
         described && /^\p{Ll}/u.test(described.text),
         described ? squash(fragment.right - described.right, 6 * height) : 0,
       ]);
-      return { index, features: Float32Array.from(features) };
+      return { index, features: new Float32Array(features) };
     });
   };
 }

@@ -7,7 +7,7 @@ const KJ_PER_KCAL = 4.184;
 const MAX_KCAL = 6000;
 
 const FIGURE = String.raw`(?<![\d$£€]|\d[.,])(?:\d[,. ]\d{3}|\d[\dOo]{0,4})(?![.,]?\d)`;
-const FIGURES = String.raw`${FIGURE}(?: ?(?:[-/~|]|to) ?${FIGURE}){0,3}`;
+const FIGURES = String.raw`${FIGURE}(?: ?(?:[-/~]|to) ?${FIGURE}){0,3}`;
 const KCAL_WORD = String.raw`(?:k ?ca[l1I]s?|ca[l1I](?:s|ories|orias|orías)?|kalorien|大卡|千卡|キロカロリー)(?!\p{L})\.?`;
 const KJ_WORD = String.raw`kj(?!\p{L})`;
 
@@ -22,7 +22,7 @@ export const ENERGY_TITLE = new RegExp(String.raw`^\(?(?:${KCAL_WORD}|${KJ_WORD}
 
 function readFigures(text: string, pattern: RegExp, perKcal: number): number[] {
   return [...text.matchAll(pattern)]
-    .flatMap((match) => (match[1] ?? match[2]).split(/ ?(?:[-/~|]|to) ?/))
+    .flatMap((match) => (match[1] ?? match[2]).split(/ ?(?:[-/~]|to) ?/))
     .map((figure) => figure.replace(/o/gi, '0'))
     .map((figure) => (perKcal === 1 ? figure.replace(/^[3-9] /, '') : figure))
     .map((figure) => Math.round(Number(figure.replace(/\D/g, '')) / perKcal))

@@ -22,7 +22,11 @@ const TRADITIONAL_SHARE = 0.12;
  * of the time. A page is set in one script, so the twins that it did read as traditional settle the rest.
  */
 export function restoreTraditional(runs: Run[]): Run[] {
-  const chars = runs.flatMap((run) => [...textOf(run.letters)]);
+  const chars: string[] =
+    runs
+      .map((run) => textOf(run.letters))
+      .join('')
+      .match(/[\u3040-\u9fff]/g) ?? [];
   const traditional = chars.filter((char) => TRADITIONAL.has(char)).length;
   const simplified = chars.filter((char) => TRADITIONAL_OF.has(char)).length;
   const isJapanese = chars.filter((char) => KANA.test(char)).length > traditional / 4;

@@ -1,5 +1,5 @@
 import { foldText } from '@menu-calories/core';
-import { foodWords } from '@menu-calories/food';
+import { foodWords, isEnglish } from '@menu-calories/food';
 import { HAN_OR_KANA, spaceBetween, textOf, type Letter, type Run } from '../layout/run';
 import { median } from '../statistics';
 import { restoreTraditional } from './hanForms';
@@ -22,6 +22,10 @@ function isKnown(letters: readonly Letter[]): boolean {
     LINKS.has(word) ||
     (word.length > 3 && word.endsWith('s') && (known.has(word.slice(0, -1)) || known.has(word.replace(/es$/, ''))))
   );
+}
+
+function isWord(letters: readonly Letter[]): boolean {
+  return isKnown(letters) || (letters.length > 2 && isEnglish(textOf(letters).toLowerCase()));
 }
 
 function withChar(word: readonly Letter[], index: number, char: string, replaces: 0 | 1): Letter[] {
@@ -62,16 +66,19 @@ function unglue(word: readonly Letter[], depth = 0): Letter[] | undefined {
     const [head, rest] = [word.slice(0, at), word.slice(at)];
     const caseTurns = /^\p{Ll}\p{Lu}$/u.test(word[at - 1].char + word[at].char);
     const plausible = word[at].spaceBefore > (Math.min(at, rest.length) >= 3 ? 0.0008 : 0.01);
-    if (!(caseTurns || plausible) || !isKnown(head)) continue;
-    const tail = isKnown(rest) ? rest : unglue(rest, depth + 1);
+    if (!(caseTurns || plausible) || !isWord(head)) continue;
+    const tail = isWord(rest) ? rest : unglue(rest, depth + 1);
     if (tail) return [...head, spaceBetween(word[at - 1], word[at]), ...tail];
   }
   return undefined;
 }
 
 function settleWord(word: Letter[]): Letter[] {
-  if (word.length < 3 || word.length > LONGEST_WORD || /^\d.*\d|\d\d/.test(textOf(word)) || isKnown(word)) return word;
-  if (word.length > 3) for (const reading of readings(word)) if (reading.length > 3 && isKnown(reading)) return reading;
+  if (word.length < 3 || word.length > LONGEST_WORD || /^\d.*\d|\d\d/.test(textOf(word)) || isWord(word)) return word;
+  if (word.length > 3)
+    for (const reading of readings(word))
+      if (reading.length > 3 && (isKnown(reading) || (reading.length === word.length && isWord(reading))))
+        return reading;
   return unglue(word) ?? word;
 }
 
@@ -88,7 +95,7 @@ function isStraySpace(letters: readonly Letter[], text: string, index: number): 
   if (!head.length || !rest.length || (/\p{Ll}/u.test(before) && /\p{Lu}/u.test(after)))
     return /^'s\b/i.test(text.slice(index + 1)) || (before === "'" && /^s\b/i.test(text.slice(index + 1)));
   const standsAlone = (word: Letter[]): boolean =>
-    isKnown(word) && (word.length > 2 || LINKS.has(foldText(textOf(word))));
+    isWord(word) && (word.length > 2 || LINKS.has(foldText(textOf(word))));
   return (
     !(standsAlone(head) && standsAlone(rest)) &&
     head.length + rest.length > 3 &&

@@ -14,7 +14,7 @@ export interface Trimmed {
   sizes: string[];
 }
 
-const BULLET = /^[^\p{L}\p{N}("'$£€¥#+½¼¾]+/u;
+const BULLET = /^(?:[^\p{L}\p{N}("'$£€¥#+½¼¾]|(?:NEW!|New!|NUEVO|NOUVEAU|NEU!?) )+/u;
 const FILLER_AT_END = /(?:[^\p{L}\p{N})"%*†‡^!?$£€¥₹-]|(?<![\d][/.,])-|(?<!\(.*)\))+$/u;
 const SIZE_LETTER = /(?<=\d ?)[RSML]$/;
 const BADGE_AT_END = /(?<=\p{L}.* )\(?(?:NEW|New)!?\)?$/u;
