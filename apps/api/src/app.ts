@@ -5,7 +5,7 @@ import type { ServerConfig } from './config/settings';
 import { answerError } from './middleware/answerError';
 import { identifyInstall } from './middleware/identifyInstall';
 import { rateLimit } from './middleware/rateLimit';
-import { receiveUpload, type UploadLimits } from './middleware/receiveUpload';
+import { receiveUpload } from './middleware/receiveUpload';
 import { trackRequest } from './middleware/trackRequest';
 import { postAnalysis, postCancel, postMakeItFit } from './routes/analyses';
 import { getHealth, type Readiness } from './routes/health';
@@ -21,14 +21,13 @@ export interface AppParts {
   analyzer: Pick<Analyzer, 'analyze'>;
   readiness: Readiness;
   logger: Logger;
-  uploadLimits?: UploadLimits;
 }
 
-export function createApp({ config, store, analyzer, readiness, logger, uploadLimits }: AppParts): Express {
+export function createApp({ config, store, analyzer, readiness, logger }: AppParts): Express {
   const { db } = store;
   // One more than there are workers, so that they have work while an image is being decoded or a menu parsed.
   const enqueue = createWorkQueue(config.threads + 1, config.queueLimit);
-  const upload = [identifyInstall, rateLimit(store, config, 'uploads'), receiveUpload(uploadLimits)];
+  const upload = [identifyInstall, rateLimit(store, config, 'uploads'), receiveUpload(config)];
   const call = [identifyInstall, rateLimit(store, config, 'calls')];
   const json = express.json({ limit: '4kb' });
 
@@ -38,7 +37,7 @@ export function createApp({ config, store, analyzer, readiness, logger, uploadLi
   app.use(cors({ exposedHeaders: 'Retry-After', maxAge: 7200 }));
 
   app.get('/health', getHealth(db, readiness, config.sandboxBilling));
-  app.post('/analyses', upload, postAnalysis(db, analyzer, enqueue));
+  app.post('/analyses', upload, postAnalysis(db, analyzer, enqueue, config.deadlineMs));
   app.post('/analyses/:id/cancel', call, postCancel(db));
   app.post('/analyses/:id/make-it-fit', call, json, postMakeItFit(db));
   app.get('/entitlement', call, getEntitlement(db));

@@ -19,7 +19,16 @@ export interface RateConfig {
   uploadsPerAddress: number;
 }
 
-export interface ServerConfig extends ReaderConfig, DatabaseConfig, RateConfig {
+export interface UploadLimits {
+  /** How long a body may pause. */
+  stallMs: number;
+  /** Of all the uploads that this process holds, arriving, waiting or being read. */
+  heldBytes: number;
+  /** From the end of the upload to the answer: inside the app's 60 s, so that it hears why. */
+  deadlineMs: number;
+}
+
+export interface ServerConfig extends ReaderConfig, DatabaseConfig, RateConfig, UploadLimits {
   host: string;
   port: number;
   threads: number;
@@ -30,6 +39,8 @@ export interface ServerConfig extends ReaderConfig, DatabaseConfig, RateConfig {
   trustProxy: number | string;
   logLevel: string;
 }
+
+const UPLOAD_LIMITS: UploadLimits = { stallMs: 10_000, heldBytes: 256_000_000, deadlineMs: 45_000 };
 
 /** At a second or two a scan, the last in a full queue is still answered before the deadline. */
 const QUEUE_PLACES_PER_WORKER = 16;
@@ -75,6 +86,7 @@ export function readServerConfig(env: Environment = process.env): ServerConfig {
   const { modelDir, threads = availableParallelism() } = readReaderConfig(env);
   const settings = read(serverSchema, env);
   return {
+    ...UPLOAD_LIMITS,
     modelDir,
     threads,
     host: settings.HOST,

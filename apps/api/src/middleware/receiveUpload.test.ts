@@ -78,7 +78,7 @@ test('no damage to a body gives a 5xx', async (t) => {
 });
 
 test('a stalled body is answered and its connection closed', async (t) => {
-  const app = await startApp(t, {}, { stallMs: 200, heldBytes: 1e6 });
+  const app = await startApp(t, {}, { stallMs: 200 });
   const { headers, body } = await encode(uploadForm(PICTURE));
   const upload = beginUpload(app, { headers, body: body.subarray(0, -50) });
   assert.equal(await outcomeOf(upload), '408 invalid_request');
@@ -93,7 +93,7 @@ test('an endless body is refused without waiting for its end', async (t) => {
 });
 
 test('uploads together hold a bounded amount of memory, which comes back when they end', async (t) => {
-  const { client, analyzer } = await startApp(t, {}, { stallMs: 10_000, heldBytes: 1e6 });
+  const { client, analyzer } = await startApp(t, {}, { heldBytes: 1e6 });
   const image = Buffer.alloc(600_000);
   analyzer.holds = true;
   const first = client.upload(image);

@@ -1,16 +1,9 @@
 import { IMAGE_LIMITS } from '@menu-calories/core';
 import type { RequestHandler } from 'express';
 import multer, { MulterError } from 'multer';
+import type { UploadLimits } from '../config/settings';
 import { Refusal } from '../services/refusal';
 
-export interface UploadLimits {
-  /** How long a body may pause. */
-  stallMs: number;
-  /** Of all the uploads that this process holds, arriving, waiting or being read. */
-  heldBytes: number;
-}
-
-const UPLOAD_LIMITS: UploadLimits = { stallMs: 10_000, heldBytes: 256_000_000 };
 const MAX_BODY_BYTES = IMAGE_LIMITS.pages * IMAGE_LIMITS.bytes + 50_000;
 
 const parseForm = multer({
@@ -29,7 +22,7 @@ function refuseForm(error: unknown): Refusal {
 }
 
 /** Reads a multipart body into memory, never onto disk. */
-export function receiveUpload({ stallMs, heldBytes }: UploadLimits = UPLOAD_LIMITS): RequestHandler {
+export function receiveUpload({ stallMs, heldBytes }: UploadLimits): RequestHandler {
   let held = 0;
   return (request, response, next) => {
     response.locals.left.throwIfAborted();

@@ -27,7 +27,7 @@ test('a result is ranked for the diner, and stored and logged without them', asy
   assert.doesNotMatch(stored, new RegExp(`excludedBy|fitScore|${client.installId}`));
   assert.doesNotMatch(logs.join(''), new RegExp(`pork|burger|127\\.0|${client.installId}|${id}`, 'i'));
   const { route, status, timings } = JSON.parse(logs[0]);
-  assert.deepEqual([route, status, Object.keys(timings)], ['/analyses', 200, ['queue', 'ocr']]);
+  assert.deepEqual([route, status, Object.keys(timings)], ['/analyses', 200, ['queueMs', 'ocrMs']]);
 });
 
 test('one id sent many times, at once and later, is read and charged once', async (t) => {
@@ -121,6 +121,14 @@ test('a full queue answers 503, and a caller who leaves gives up their place unr
   for (const reading of analyzer.readings) reading.finish();
   await Promise.all([...running, next]);
   assert.deepEqual([analyzer.readings.length, (await client.entitlement()).usedThisPeriod], [3, 3]);
+});
+
+test('a reading that passes the deadline is stopped, and answered with an uncharged 503', async (t) => {
+  const { client, analyzer } = await startApp(t, {}, { deadlineMs: 100 });
+  analyzer.holds = true;
+  assert.equal((await client.upload(PICTURE)).outcome, '503 busy');
+  assert.ok(analyzer.readings.every(({ signal }) => signal.aborted));
+  assert.equal(await freeUsed(client), 0);
 });
 
 test('a bad field is named, and costs nothing', async (t) => {

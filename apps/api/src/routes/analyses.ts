@@ -13,9 +13,6 @@ import { parseOrRefuse, Refusal } from '../services/refusal';
 import type { WorkQueue } from '../services/workQueue';
 import type { Database } from '../store/tables';
 
-/** Inside the app's 60 s, so that it hears why. */
-const DEADLINE_MS = 45_000;
-
 const idSchema = z.object({ id: uuidSchema });
 const uploadSchema = dinerFieldsSchema.extend({ ...idSchema.shape, kind: analysisKindSchema });
 const fitSchema = z.object({ dishId: z.string().min(1), remainingKcal: z.number().optional() });
@@ -24,7 +21,12 @@ function keyOf(request: Request, response: Response): AnalysisKey {
   return { install_id: response.locals.installId, id: parseOrRefuse(idSchema, request.params).id };
 }
 
-export function postAnalysis(db: Database, analyzer: Pick<Analyzer, 'analyze'>, enqueue: WorkQueue): RequestHandler {
+export function postAnalysis(
+  db: Database,
+  analyzer: Pick<Analyzer, 'analyze'>,
+  enqueue: WorkQueue,
+  deadlineMs: number,
+): RequestHandler {
   return async (request, response) => {
     const { installId, left, logged } = response.locals;
     const { id, kind, ...diner } = parseOrRefuse(uploadSchema, request.body);
@@ -37,17 +39,17 @@ export function postAnalysis(db: Database, analyzer: Pick<Analyzer, 'analyze'>, 
     async function analyze(signal: AbortSignal): Promise<Findings> {
       const queuedAt = performance.now();
       return enqueue(async () => {
-        const queue = performance.now() - queuedAt;
+        const queueMs = performance.now() - queuedAt;
         const { findings, timings } = await analyzer.analyze(kind, images, signal);
         logged.timings = Object.fromEntries(
-          Object.entries({ queue, ...timings }).map(([stage, ms]) => [stage, Math.round(ms)]),
+          Object.entries({ queueMs, ...timings }).map(([stage, ms]) => [stage, Math.round(ms)]),
         );
         return findings;
       }, signal);
     }
 
     const late = new AbortController();
-    const deadline = setTimeout(() => late.abort(new Refusal('busy')), DEADLINE_MS);
+    const deadline = setTimeout(() => late.abort(new Refusal('busy')), deadlineMs);
     try {
       const findings = await runMetered(
         db,

@@ -84,7 +84,7 @@ export class Analyzer {
     const started = performance.now();
     const reading = await this.#mealReader.read(image, [], signal);
     if (reading.status === 'done')
-      return { findings: { meal: reading.meal }, timings: { meal: performance.now() - started } };
+      return { findings: { meal: reading.meal }, timings: { mealMs: performance.now() - started } };
 
     // Only a picture without food is read for text, and a failure there costs no more than the hint.
     const isMenu = await this.#readMenu([image], signal).then(

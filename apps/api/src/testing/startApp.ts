@@ -3,9 +3,9 @@ import type { AddressInfo } from 'node:net';
 import type { TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { estimateDish } from '@menu-calories/food';
-import { createApp, type AppParts } from '../app';
+import { createApp } from '../app';
 import { createLogger } from '../config/logger';
-import { readServerConfig } from '../config/settings';
+import { readServerConfig, type UploadLimits } from '../config/settings';
 import { openStore } from '../store/store';
 import { createClient } from './apiClient';
 import { makeTempDir, removeDir } from './databases';
@@ -35,7 +35,7 @@ function createAnalyzer() {
     readings: [] as { signal: AbortSignal; finish(): void; fail(error: Error): void }[],
     analyze: (_kind: unknown, _images: unknown, signal: AbortSignal) =>
       new Promise((resolve, fail) => {
-        const finish = () => resolve({ findings: FINDINGS, timings: { ocr: 1 } });
+        const finish = () => resolve({ findings: FINDINGS, timings: { ocrMs: 1 } });
         signal.addEventListener('abort', () => fail(signal.reason));
         analyzer.readings.push({ signal, finish, fail });
         if (!analyzer.holds) finish();
@@ -49,19 +49,18 @@ function createAnalyzer() {
 }
 
 /** The real routes, middleware and store in this process, around a stand-in analyzer. It ends with the test. */
-export async function startApp(
-  t: TestContext,
-  env: Record<string, string> = {},
-  uploadLimits?: AppParts['uploadLimits'],
-) {
+export async function startApp(t: TestContext, env: Record<string, string> = {}, limits: Partial<UploadLimits> = {}) {
   const dataDir = await makeTempDir();
-  const config = readServerConfig({ DATA_DIR: dataDir, BILLING_MODE: 'sandbox', WORKERS: '2', ...env });
+  const config = {
+    ...readServerConfig({ DATA_DIR: dataDir, BILLING_MODE: 'sandbox', WORKERS: '2', ...env }),
+    ...limits,
+  };
   const store = await openStore(config);
   const analyzer = createAnalyzer();
   const logs: string[] = [];
   const logger = createLogger('info', { write: (line) => void logs.push(line) });
   const readiness = { models: {}, mealPhotos: 'off' } as const;
-  const server = createApp({ config, store, analyzer, readiness, logger, uploadLimits }).listen(0, '127.0.0.1');
+  const server = createApp({ config, store, analyzer, readiness, logger }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   t.after(async () => {
     server.close().closeAllConnections();
