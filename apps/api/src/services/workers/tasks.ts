@@ -1,3 +1,4 @@
+import { mealTasks } from '../meal/tasks';
 import { ocrTasks } from '../ocr/tasks';
 
 /**
@@ -6,6 +7,7 @@ import { ocrTasks } from '../ocr/tasks';
  */
 export const tasks = {
   ...ocrTasks,
+  ...mealTasks,
 };
 
 export type Tasks = typeof tasks;
