@@ -1,11 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { askTheServer, describeAbsence, describeExclusion, describeShortList } from './statements';
+import { askTheServer, describeAbsence, describeExclusions, describeShortList } from './statements';
 
 test('a finding says whether it is certain, and why', () => {
-  assert.equal(describeExclusion({ tags: ['pork'], tagReasons: { pork: 'bacon' } }, 'pork'), 'Contains pork (bacon)');
-  assert.equal(describeExclusion({ tags: ['pork'], tagReasons: { pork: 'Pork' } }, 'pork'), 'Contains pork');
-  assert.equal(describeExclusion({ tags: ['pork'] }, 'nuts'), 'Possibly contains nuts');
+  assert.deepEqual(describeExclusions({ tags: ['pork'], tagReasons: { pork: 'bacon' } }, ['pork']), [
+    'Contains pork (bacon)',
+  ]);
+  assert.deepEqual(describeExclusions({ tags: ['pork'], tagReasons: { pork: 'Pork' } }, ['pork']), ['Contains pork']);
+  assert.deepEqual(describeExclusions({ tags: ['pork'] }, ['nuts']), ['Possibly contains nuts']);
+});
+
+test('findings share a line only where certainty and reason agree', () => {
+  const tagReasons = { pork: 'XO sauce', seafood: 'XO sauce', nuts: 'XO sauce' };
+  assert.deepEqual(
+    describeExclusions({ tags: ['pork', 'seafood'], tagReasons }, ['pork', 'seafood', 'dairy', 'nuts']),
+    ['Contains pork and seafood (XO sauce)', 'Possibly contains dairy', 'Possibly contains nuts (XO sauce)'],
+  );
 });
 
 test('absence says where we looked and what to ask', () => {

@@ -34,14 +34,27 @@ export function listWords(words: readonly string[], conjunction: 'and' | 'or'): 
   return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`;
 }
 
-/** "Contains pork (bacon)" or "Possibly contains nuts", for a key that the dish trips. */
-export function describeExclusion(
-  dish: Pick<Dish, 'tags'> & Partial<Pick<Dish, 'tagReasons'>>,
-  key: ExclusionKey,
-): string {
-  const reason = dish.tagReasons?.[key];
-  const finding = `${dish.tags.includes(key) ? 'Contains' : 'Possibly contains'} ${key}`;
-  return reason && reason.toLowerCase() !== key ? `${finding} (${reason})` : finding;
+type Tagged = Pick<Dish, 'tags'> & Partial<Pick<Dish, 'tagReasons'>>;
+
+/** "Contains pork (bacon)" or "Possibly contains nuts", for keys that the dish trips. Keys with one reason share a line. */
+export function describeExclusions(dish: Tagged, keys: readonly ExclusionKey[]): string[] {
+  const findings = keys.map((key) => {
+    const reason = dish.tagReasons?.[key];
+    const verb = dish.tags.includes(key) ? 'Contains' : 'Possibly contains';
+    return { key, verb, why: reason && reason.toLowerCase() !== key ? ` (${reason})` : '' };
+  });
+  const lines = findings.map(({ key, verb, why }) => {
+    const alike = findings.filter((other) => other.key === key || (why && other.why === why && other.verb === verb));
+    return `${verb} ${listWords(
+      alike.map((other) => other.key),
+      'and',
+    )}${why}`;
+  });
+  return [...new Set(lines)];
+}
+
+export function describeExclusion(dish: Tagged, key: ExclusionKey): string {
+  return describeExclusions(dish, [key])[0];
 }
 
 /** Neither a menu nor a photo can show that a food is absent, so this never says "safe" or "free of". */

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { CORNER, SPACE, themedStyles } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Row, Stack } from './Layout';
+import { Stack } from './Layout';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -29,14 +29,13 @@ export function EstimateStatement({ allergens }: Props): ReactElement {
             {STATEMENTS.allergens}
           </AppText>
         )}
-        <Row wrap style={styles.lines}>
-          <AppText variant="note" color={color}>
-            {STATEMENTS.estimate}
-          </AppText>
-          <AppText variant="note" color={color} style={styles.link}>
-            How estimates work
-          </AppText>
-        </Row>
+
+        <AppText variant="note" color={color}>
+          {STATEMENTS.estimate}
+        </AppText>
+        <AppText variant="note" color={color} style={styles.link}>
+          How estimates work
+        </AppText>
       </Stack>
     </Touchable>
   );
@@ -46,13 +45,14 @@ const useStyles = themedStyles((palette) => ({
   panel: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 10,
+    gap: SPACE.sm,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
     paddingVertical: SPACE.sm,
     borderRadius: CORNER.small,
     backgroundColor: palette.well,
   },
   warning: { backgroundColor: palette.warningWash },
-  lines: { rowGap: 0, columnGap: SPACE.xs },
+
   link: { textDecorationLine: 'underline' },
 }));

@@ -1,4 +1,4 @@
-import { describeAbsence, describeExclusion, findExclusions, type Dish, type ExclusionKey } from '@menu-calories/core';
+import { describeAbsence, describeExclusions, findExclusions, type Dish, type ExclusionKey } from '@menu-calories/core';
 import type { ReactElement } from 'react';
 import { IconLine } from './IconLine';
 import { Stack } from './Layout';
@@ -17,8 +17,8 @@ export function ExclusionLines({ food, exclusions, source }: Props): ReactElemen
   if (found.length + absent.length === 0) return null;
   return (
     <Stack gap="xs">
-      {found.map((key) => (
-        <IconLine key={key} icon="excluded" color="danger" text={describeExclusion(food, key)} />
+      {describeExclusions(food, found).map((line) => (
+        <IconLine key={line} icon="excluded" color="danger" text={line} />
       ))}
       {absent.length > 0 && <IconLine icon="search" text={describeAbsence(absent, source)} />}
     </Stack>

@@ -17,7 +17,7 @@ export function useBottomClearance(): number {
 interface Props {
   /** Gives the screen a header with a back button. A tab has none, and starts with a `Headline`. */
   title?: string;
-  onBack?: () => void;
+
   headerRight?: ReactNode;
   /** Pinned at the foot, above the keyboard. */
   footer?: ReactNode;
@@ -26,7 +26,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, onBack, headerRight, footer, scroll = true, children }: Props): ReactElement {
+export function Screen({ title, headerRight, footer, scroll = true, children }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -36,7 +36,7 @@ export function Screen({ title, onBack, headerRight, footer, scroll = true, chil
       <View style={[styles.column, { paddingTop: insets.top + (title === undefined ? SPACE.sm : 0) }]}>
         {title !== undefined && (
           <Row style={styles.header}>
-            <IconButton icon="back" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
+            <IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />
             <AppText variant="figure" role="heading" centered fill>
               {title}
             </AppText>

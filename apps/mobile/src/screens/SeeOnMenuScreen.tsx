@@ -11,7 +11,7 @@ import { frameAround, WHOLE_PAGE } from '../utils/closeUp';
 import { ResultPlaceholder } from './result/ResultPlaceholder';
 
 const TITLE = 'See on menu';
-const CLOSE_UP_ASPECT = 2.4;
+const CLOSE_UP_ASPECT = 2;
 
 /** Where a part of the page falls inside a frame that shows `view` of it. */
 function place(part: Box, view: Box): ViewStyle {
@@ -38,7 +38,7 @@ function MarkedPage({ box, view, pageAspect, ...image }: MarkedPageProps): React
         <Photo {...image} contentFit="fill" allowDownscaling={false} style={StyleSheet.absoluteFill} />
       </View>
       <View testID="dish-mark" style={place(box, view)}>
-        <View style={styles.mark} />
+        <View style={view === WHOLE_PAGE ? styles.spotlight : styles.highlighter} />
       </View>
     </View>
   );
@@ -83,13 +83,15 @@ export function SeeOnMenuScreen({ route }: ScreenProps<'SeeOnMenu'>): ReactEleme
 
 const useStyles = themedStyles((palette) => ({
   frame: { overflow: 'hidden', borderRadius: CORNER.panel, backgroundColor: palette.well },
+  // An outline would cover the description under the name.
+  highlighter: { flex: 1, borderRadius: SPACE.xs, backgroundColor: palette.accent, opacity: 0.4 },
   // Pink inside dark, so that the mark shows on any paper.
-  mark: {
+  spotlight: {
     position: 'absolute',
-    inset: -6,
-    borderRadius: SPACE.sm,
-    borderWidth: 3,
+    inset: -4,
+    borderRadius: SPACE.xs,
+    borderWidth: 2.5,
     borderColor: palette.accent,
-    boxShadow: `0 0 0 1.5px ${palette.onAccent}, 0 0 0 2000px rgba(43, 43, 48, 0.28)`,
+    boxShadow: `0 0 0 1px ${palette.onAccent}, 0 0 0 2000px rgba(43, 43, 48, 0.22)`,
   },
 }));

@@ -66,10 +66,10 @@ export function TodayScreen(): ReactElement {
             </AppText>
           </Stack>
         )}
+        {entries.some(isAiEstimate) && <EstimateStatement />}
         {entries.map((entry) => (
           <LogEntryRow key={entry.id} entry={entry} />
         ))}
-        {entries.some(isAiEstimate) && <EstimateStatement />}
       </Stack>
       <DemoShortcut />
     </Screen>

@@ -12,12 +12,12 @@ import { formatAmount } from './format';
 const PARTS = ['kcalFit', 'proteinFit', 'confidenceFit'] as const;
 
 function describeSize(dish: Dish, { kcalFit, idealKcal }: FitBreakdown, day: DayBudget): string {
-  if (idealKcal === 0) return 'Adds to a day with no calories left';
+  if (idealKcal === 0) return 'on a day with none left';
   const kcal = formatAmount(idealKcal);
-  const budget = day.remainingKcal < 0 ? `a normal ${kcal} kcal meal` : `your ${kcal} kcal meal budget`;
+  const budget = day.remainingKcal < 0 ? `a normal meal of ${kcal}` : `your meal budget of ${kcal}`;
   const heavier = midpoint(dish, 'kcal') > idealKcal;
-  if (kcalFit >= 0.88) return `Close to ${budget}`;
-  return `${kcalFit < 0.6 ? 'Well ' : 'A little '}${heavier ? 'above' : 'under'} ${budget}`;
+  if (kcalFit >= 0.88) return `close to ${budget}`;
+  return `${kcalFit < 0.6 ? 'well ' : 'a little '}${heavier ? 'above' : 'under'} ${budget}`;
 }
 
 function describeProtein({ proteinFit }: FitBreakdown): string {
@@ -49,7 +49,7 @@ export function explainRank(dish: Dish, menu: RankedMenu, day: DayBudget): strin
   if (dish.fitScore === null) return 'Drinks and extras get no Fit Score, but you can log them.';
   if (dish.excludedBy.length > 0) return 'Kept out of your picks by your exclusions.';
   const fit = scoreFit(dish, day);
-  const summary = `${describeSize(dish, fit, day)}, with ${describeProtein(fit)}.`;
+  const summary = `About ${formatAmount(midpoint(dish, 'kcal'))} kcal, ${describeSize(dish, fit, day)}, with ${describeProtein(fit)}.`;
   const place = menu.eligible.findIndex(({ id }) => id === dish.id);
   // A dish far down the list is compared with the last pick, which is the one that it would have to beat.
   const aboveRank = Math.min(place, menu.picks.length);

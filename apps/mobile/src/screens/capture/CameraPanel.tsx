@@ -36,7 +36,11 @@ export function CameraPanel({ kind, busy, onPhoto, onLibrary }: Props): ReactEle
         <EmptyState
           icon="camera"
           title={denied ? 'Camera access is off' : 'The camera didn’t start'}
-          text={`Choose a ${kind === 'menu' ? 'photo or a screenshot' : 'photo'} from your library${denied ? ', or allow the camera in your settings' : ''}.`}
+          text={
+            denied
+              ? 'Choose a picture from your library, or allow the camera in your settings.'
+              : 'Choose a picture from your library instead.'
+          }
         >
           <Button icon="library" label="Choose from library" busy={busy} onPress={onLibrary} />
           {denied && canOpenSystemSettings && (

@@ -7,12 +7,14 @@ import {
   Card,
   EstimateStatement,
   ExclusionLines,
+  Notice,
   OptionCard,
   Row,
   Screen,
   Stack,
 } from '../../components';
 import { useDayBudget, useProfile } from '../../state';
+import { bestChanges } from '../../utils/bestChanges';
 import { formatDelta, formatRange } from '../../utils/format';
 import { logEstimate } from '../../utils/logWithUndo';
 import { DayImpact } from './DayImpact';
@@ -29,8 +31,7 @@ export function Changes({ analysisId, dish, changes }: Props): ReactElement {
   const navigation = useNavigation();
   const day = useDayBudget();
   const exclusions = useProfile((profile) => profile.exclusions);
-  const [skipped, setSkipped] = useState<readonly Modification[]>([]);
-  const chosen = changes.filter((change) => !skipped.includes(change));
+  const [chosen, setChosen] = useState(() => bestChanges(dish, changes, day));
   const ranges = applyModifications(dish, chosen);
 
   async function log(): Promise<void> {
@@ -57,10 +58,12 @@ export function Changes({ analysisId, dish, changes }: Props): ReactElement {
           />
         </Row>
         <DayImpact ranges={ranges} day={day} />
-        <AppText variant="caption">
-          {`As on the menu: ${formatRange(dish, 'kcal')}, ${formatRange(dish, 'protein')} protein`}
-          {`, Fit Score ${scoreFit(dish, day).score}`}
-        </AppText>
+        <Notice
+          tone="neutral"
+          icon="menu"
+          title="As on the menu"
+          text={`${formatRange(dish, 'kcal')} · ${formatRange(dish, 'protein')} protein · Fit\u00a0${scoreFit(dish, day).score}`}
+        />
         <ExclusionLines food={dish} exclusions={exclusions} source="menu" />
       </Card>
       <Stack gap="sm">
@@ -76,7 +79,7 @@ export function Changes({ analysisId, dish, changes }: Props): ReactElement {
               label={change.label}
               detail={`${formatDelta(change.kcalDelta)} kcal · ${formatDelta(change.proteinDelta)} g protein`}
               selected={selected}
-              onPress={() => setSkipped(selected ? [...skipped, change] : skipped.filter((other) => other !== change))}
+              onPress={() => setChosen(selected ? chosen.filter((other) => other !== change) : [...chosen, change])}
             />
           );
         })}

@@ -22,11 +22,16 @@ export function ConfidenceNote({ confidence, uncertainty }: Pick<Dish, 'confiden
           {CONFIDENCE_LABELS[confidence]}
         </AppText>
       </Row>
-      {uncertainty.length > 0 && (
-        <AppText variant="small">
-          {uncertainty.map((note) => (/[.!?…]$/.test(note) ? note : `${note}.`)).join(' ')}
-        </AppText>
-      )}
+      {uncertainty.map((note) => (
+        <Row key={note} top gap="xs">
+          <AppText aria-hidden variant="note">
+            •
+          </AppText>
+          <AppText variant="note" fill>
+            {note}
+          </AppText>
+        </Row>
+      ))}
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { describeExclusion, type Dish } from '@menu-calories/core';
+import { describeExclusions, type Dish } from '@menu-calories/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { AppText, Icon, Stack, Touchable } from '../../components';
@@ -29,9 +29,9 @@ export const DishRow = memo(function DishRow({ dish, menu }: { dish: Dish; menu:
         <AppText variant="small" color={grey}>
           {`${formatRange(dish, 'kcal')} · ${formatRange(dish, 'protein')} protein`}
         </AppText>
-        {dish.excludedBy.map((key) => (
-          <AppText key={key} variant="caption" color="danger">
-            {describeExclusion(dish, key)}
+        {describeExclusions(dish, dish.excludedBy).map((line) => (
+          <AppText key={line} variant="caption" color="danger">
+            {line}
           </AppText>
         ))}
       </Stack>
