@@ -6,7 +6,7 @@ import { test } from './testing/fixtures';
 import { enlargeText, SCENES, visit } from './testing/scenes';
 
 const FOLDER = process.env.SCREENSHOTS ?? '.cache/screenshots';
-const IN_README = ['today-logged', 'result', 'make-it-fit'];
+const IN_README = ['today', 'result', 'make-it-fit'];
 
 async function shoot(page: Page, name: string) {
   await page.evaluate(() => Promise.all([...document.images].map((image) => image.decode().catch(() => undefined))));
@@ -24,15 +24,9 @@ for (const [name, scene] of Object.entries(SCENES)) {
     if (!scene.thorough) return;
     await page.emulateMedia({ colorScheme: 'dark' });
     await shoot(page, `${name}.dark`);
+    await page.emulateMedia({ colorScheme: 'light' });
+    // Tall enough to show most of what scrolls.
+    await enlargeText(diner, 1700);
+    await shoot(page, `${name}.large`);
   });
-
-  if (scene.thorough) {
-    test(`${name} at 320 pt and 200% text`, async ({ diner, fake, page }) => {
-      await enlargeText(diner);
-      await visit(scene, diner, fake);
-      // Tall enough to show most of what scrolls.
-      await page.setViewportSize({ width: 320, height: 1700 });
-      await shoot(page, `${name}.large`);
-    });
-  }
 }

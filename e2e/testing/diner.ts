@@ -37,7 +37,7 @@ export class Diner {
         date,
         createdAt: new Date().toISOString(),
         source: 'manual',
-        name: 'Breakfast and lunch',
+        name: eaten.kcal < 700 ? 'Breakfast' : 'Breakfast and lunch',
       };
       values[`log/${date.slice(0, 7)}`] = [{ ...entry, portion: 1, base }];
     }

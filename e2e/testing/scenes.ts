@@ -15,7 +15,7 @@ export interface Scene {
   shows: string | RegExp;
   /** It shows a figure from a menu or a photo, so it must carry the estimate statement. */
   estimate?: boolean;
-  /** Also visited in the dark scheme, and at 320 pt with 200% text. */
+  /** Also checked and drawn in the dark scheme, and drawn with 200% text. */
   thorough?: boolean;
 }
 
@@ -59,6 +59,14 @@ const result = (scene: Scene): Scene => ({ reach: scan, estimate: true, ...scene
 
 export const RESULT_SCENES: Record<string, Scene> = {
   'today-empty': { shows: 'Nothing logged today.' },
+  today: result({
+    start: { eaten: { kcal: 420, proteinG: 18 } },
+    async reach(diner) {
+      await demoThen('Log', 'Back')(diner);
+      await diner.page.reload();
+    },
+    shows: 'Your log',
+  }),
   'today-logged': result({
     start: AFTER_LUNCH,
     reach: scanThen('Log', 'Back'),
@@ -167,7 +175,7 @@ export const RESULT_SCENES: Record<string, Scene> = {
   'make-it-fit-ask': result({ reach: scanThen('Make It Fit'), shows: 'your choice is final' }),
   'make-it-fit': result({
     start: AFTER_LUNCH,
-    reach: demoThen('Make It Fit', 'Use it on this dish'),
+    reach: demoThen(/^All dishes found/, /^Bacon Cheeseburger/, 'Make It Fit', 'Use it on this dish'),
     shows: 'What to ask for',
     thorough: true,
   }),
@@ -208,9 +216,9 @@ export async function visit(scene: Scene, diner: Diner, fake: FakeServer) {
   await expect(diner.text(scene.shows)).toBeVisible();
 }
 
-/** The smallest phone, with the browser's text size doubled. Call it before the app opens. */
-export async function enlargeText({ page }: Diner) {
-  await page.setViewportSize({ width: 320, height: 640 });
+/** The smallest phone, with the browser's text size doubled. */
+export async function enlargeText({ page }: Diner, height = 640) {
   const session = await page.context().newCDPSession(page);
   await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.setViewportSize({ width: 320, height });
 }
