@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { decodeSteps, stepRanker } from './ctc';
+import { decodeSteps } from './ctc';
 
-const ALPHABET = ['', '饭', 'l', 'I', 'a', ' '];
-
+/** Each step lists its classes, likeliest first. */
 function decode(...steps) {
-  const probabilities = Float32Array.from(steps.flatMap((step) => ALPHABET.map((symbol) => step[symbol] ?? 0)));
-  return decodeSteps(stepRanker(ALPHABET)(probabilities));
+  return decodeSteps(
+    steps.map((step) => {
+      const [[best, probability], [second, secondProbability] = ['', 0]] = Object.entries(step);
+      return { best, probability, second, secondProbability, spaceProbability: step[' '] ?? 0 };
+    }),
+  );
 }
 
 const textOf = (characters) => characters.map(({ text }) => text).join('');

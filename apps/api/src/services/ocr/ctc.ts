@@ -23,29 +23,6 @@ const RIVAL_PROBABILITY = 0.02;
 /** Thin letters are dropped far more often than invented, so a letter beats the blank with this share of its odds. */
 const BLANK_HANDICAP = 0.35;
 
-/** Returns a function that finds the two likeliest classes of each step. `alphabet` has "" first and " " last. */
-export function stepRanker(alphabet: readonly string[]): (probabilities: Float32Array) => Step[] {
-  // With the common classes first, a search can mostly stop before the thousands of Chinese ones.
-  const rarity = (index: number): number => alphabet[index].codePointAt(0) ?? 0;
-  const order = Int32Array.from(alphabet.keys()).sort((a, b) => rarity(a) - rarity(b));
-
-  return (probabilities) =>
-    Array.from({ length: probabilities.length / alphabet.length }, (_, step) => {
-      const start = step * alphabet.length;
-      let [best, second, probability, secondProbability, unseen] = [0, 0, 0, 0, 1];
-      for (let rank = 0; rank < order.length && unseen > Math.max(secondProbability, RIVAL_PROBABILITY); rank++) {
-        const value = probabilities[start + order[rank]];
-        unseen -= value;
-        if (value <= secondProbability) continue;
-        if (value > probability)
-          [second, secondProbability, best, probability] = [best, probability, order[rank], value];
-        else [second, secondProbability] = [order[rank], value];
-      }
-      const spaceProbability = probabilities[start + alphabet.length - 1];
-      return { best: alphabet[best], probability, second: alphabet[second], secondProbability, spaceProbability };
-    });
-}
-
 function handicapBlank(step: Step): Step {
   const { best, probability, second, secondProbability } = step;
   if (best !== '' || second.trim() === '' || secondProbability < BLANK_HANDICAP * probability) return step;

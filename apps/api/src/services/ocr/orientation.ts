@@ -1,7 +1,16 @@
-import { isLong, median, QUARTER_TURN, wrapAngle, type Box } from './geometry';
+import { boxAround, isLong, median, QUARTER_TURN, wrapAngle, type Box } from './geometry';
 import type { PageText, TextLine } from './types';
 
 const SAMPLE_LINES = 4;
+/** A tilted frame around a long, thin image would be mostly empty, and many times the work. */
+const MAX_FRAME_GROWTH = 3;
+
+/** A box around the whole image in which writing in `direction` runs to the right, or as near as is affordable. */
+export function frameFor(size: { width: number; height: number }, direction: number): Box {
+  const frame = boxAround(size, direction);
+  if (frame.width * frame.height <= MAX_FRAME_GROWTH * size.width * size.height) return frame;
+  return boxAround(size, Math.round(direction / QUARTER_TURN) * QUARTER_TURN);
+}
 
 /** How far a box is turned from an axis, whichever way along it the box points. */
 export function tiltFrom(axis: number, box: Pick<Box, 'angle'>): number {

@@ -1,7 +1,7 @@
 import type { WorkerPool } from '../workers';
-import { boxAround, QUARTER_TURN, type Box } from './geometry';
-import { facing, legibility, sampleLines, tiltFrom, turnUpright, writingAxis } from './orientation';
-import { bestScale, firstScale } from './scale';
+import { QUARTER_TURN, type Box } from './geometry';
+import { facing, frameFor, legibility, sampleLines, tiltFrom, turnUpright, writingAxis } from './orientation';
+import { firstScale, nextScale } from './scale';
 import type { Page } from './tasks';
 import { tilesOf, viewOf } from './textMap';
 import type { Tuning } from './tuning';
@@ -21,7 +21,7 @@ export async function readPage(pool: WorkerPool, page: Page, tuning: Tuning, sig
   const { image } = page;
 
   async function detect(direction: number, scale: number): Promise<Box[]> {
-    const view = viewOf(boxAround(image, direction), scale);
+    const view = viewOf(frameFor(image, direction), scale);
     const tiles = await Promise.all(
       tilesOf(view).map((tile) => pool.run('mapTile', { ...page, view, tile }, { signal })),
     );
@@ -48,14 +48,19 @@ export async function readPage(pool: WorkerPool, page: Page, tuning: Tuning, sig
     return (await Promise.all([...boxes.filter(isAcross).map(readAcross), read(along)])).flat();
   }
 
-  const [first, quality] = await Promise.all([
-    detect(0, firstScale(image)),
+  /** Looks again until the page is level and its small print is large enough. */
+  async function findBoxes(angle: number, scale: number): Promise<{ boxes: Box[]; scale: number }> {
+    const boxes = await detect(angle, scale);
+    const closer = nextScale(image, scale, await pool.run('judgeLook', { image, boxes }, { signal }), tuning);
+    const axis = writingAxis(boxes);
+    const straightened = angle === 0 && Math.abs(axis) > MAX_TILT ? axis : angle;
+    return closer === scale && straightened === angle ? { boxes, scale } : findBoxes(straightened, closer);
+  }
+
+  const [{ boxes, scale }, quality] = await Promise.all([
+    findBoxes(0, firstScale(image)),
     pool.run('measureQuality', image, { signal }),
   ]);
-  const scale = bestScale(image, await pool.run('measureSmallPrint', { image, boxes: first }, { signal }), tuning);
-  const tilt = writingAxis(first);
-  const level = Math.abs(tilt) <= MAX_TILT;
-  const boxes = level && scale === firstScale(image) ? first : await detect(level ? 0 : tilt, scale);
 
   // An upright page pays nothing for this check, as the samples' readings are kept.
   const axis = writingAxis(boxes);

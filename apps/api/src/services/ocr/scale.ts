@@ -1,13 +1,26 @@
 import type { RgbImage } from '../images/decodeImage';
 import { isLong, type Box } from './geometry';
+import { measureMissedInk } from './missedInk';
 import { surveyLine } from './survey';
 import type { Tuning } from './tuning';
 
 type Size = Pick<RgbImage, 'width' | 'height'>;
 
-/** The cells of the detector's first look at a page, which is enough for most, and of its closest look. */
+/** What a look of the detector tells about the next. */
+export interface Findings {
+  /** The height in pixels of the body of the small print's letters, or 0 if no lines were found. */
+  smallPrint: number;
+  missedInk: number;
+}
+
+/** The cells of the detector's first look at a page, which is enough for most, of a search, and of its closest look. */
 const FIRST_CELLS = 350_000;
-const MOST_CELLS = 1_500_000;
+const SEARCH_CELLS = 1_000_000;
+const MOST_CELLS = 1_800_000;
+/** With more missed ink than this, the page is searched for print that the first look was too coarse to see. */
+const MUCH_MISSED = 0.6;
+/** A look that is barely closer is not worth its time. */
+const LEAST_GAIN = 1.15;
 const MAX_SCALE = 2;
 const MAX_CELLS_ALONG = 16_000;
 const MEASURED_LINES = 40;
@@ -25,14 +38,23 @@ export function firstScale(size: Size): number {
 }
 
 /** The scale that suits the page's small print. Too much detail breaks lines up, just as too little loses them. */
-export function bestScale(size: Size, smallLetterPx: number, { letterCells }: Tuning): number {
-  const first = firstScale(size);
-  if (smallLetterPx * first >= letterCells.least) return first;
-  return Math.min(letterCells.best / smallLetterPx, scaleFor(MOST_CELLS, size));
+export function nextScale(
+  size: Size,
+  scale: number,
+  { smallPrint, missedInk }: Findings,
+  { letterCells }: Tuning,
+): number {
+  const forPrint = smallPrint * scale < letterCells.least ? letterCells.best / smallPrint : scale;
+  const forMissed = missedInk > MUCH_MISSED ? scaleFor(SEARCH_CELLS, size) : scale;
+  const next = Math.min(Math.max(forPrint, forMissed), scaleFor(MOST_CELLS, size));
+  return next >= LEAST_GAIN * scale ? next : scale;
 }
 
-/** The height in pixels of the body of the letters in the page's small print, or 0 if it has no lines. */
-export function measureSmallPrint(image: RgbImage, boxes: readonly Box[]): number {
+export function judgeLook({ image, boxes }: { image: RgbImage; boxes: Box[] }): Findings {
+  return { smallPrint: measureSmallPrint(image, boxes), missedInk: measureMissedInk(image, boxes) };
+}
+
+function measureSmallPrint(image: RgbImage, boxes: readonly Box[]): number {
   const long = boxes.filter(isLong);
   const heights = long
     .filter((_, index) => index % Math.ceil(long.length / MEASURED_LINES) === 0)

@@ -7,7 +7,7 @@ import type { Box } from './geometry';
 import { measureQuality } from './quality';
 import { readLine } from './readLine';
 import { openRecogniser } from './recogniser';
-import { measureSmallPrint } from './scale';
+import { judgeLook } from './scale';
 import { joinTiles, mapTile, type Tile, type TileMap, type View } from './textMap';
 import type { Tuning } from './tuning';
 import type { TextLine } from './types';
@@ -40,9 +40,7 @@ export const ocrTasks = {
     return findLines(joinTiles(view, tiles), view);
   },
 
-  measureSmallPrint({ image, boxes }: { image: RgbImage; boxes: Box[] }): number {
-    return measureSmallPrint(image, boxes);
-  },
+  judgeLook,
 
   async readLines({ files, image, boxes }: Page & { boxes: Box[] }): Promise<TextLine[]> {
     const recogniser = await recogniserFor(files);

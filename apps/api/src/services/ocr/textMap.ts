@@ -28,7 +28,7 @@ const GRID = 32;
 /** What a tile sees of its neighbours, so that lines cross the seam whole. */
 const OVERLAP = 32;
 /** Bounds a worker's memory, and lets several workers share a page. */
-const TILE_CELLS = 300_000;
+const TILE_CELLS = 400_000;
 
 /** The detector was trained on ImageNet's normalisation, applied in this order to blue, green and red. */
 const MEANS = [0.485, 0.456, 0.406];
@@ -44,7 +44,7 @@ export function viewOf(box: Box, scale: number): View {
 /** Cuts a view across its longer side, into an even number of tiles whatever the number of workers. */
 export function tilesOf({ columns, rows }: View): Tile[] {
   const steps = Math.max(columns, rows) / GRID;
-  const count = Math.min(steps, 2 * Math.ceil((columns * rows) / TILE_CELLS / 4));
+  const count = Math.min(steps, 2 * Math.ceil((columns * rows) / TILE_CELLS / 2));
   return Array.from({ length: count }, (_, index) => {
     const start = Math.round((index * steps) / count) * GRID;
     const length = Math.round(((index + 1) * steps) / count) * GRID - start;

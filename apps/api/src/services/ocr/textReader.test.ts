@@ -95,10 +95,16 @@ test('keeps the letters on both sides of a dot leader', async () => {
   assert.deepEqual(pieces.sort(), [...names, '14.50', '14.50', '14.50'].sort());
 });
 
-test('reads small print on a large page', async () => {
-  const text = 'Slow cooked beans with smoked paprika';
-  const lines = Array.from({ length: 10 }, (_, index) => ({ text, x: 100, y: 300 + 16 * index, size: 12 }));
-  assert.deepEqual(textsOf(await reader.read(await renderPage(lines, 1200, 1600))), Array(10).fill(text));
+test('reads close small print under large headings', async () => {
+  const text = 'SLOW COOKED BEANS WITH SMOKED PAPRIKA';
+  const blocks = [200, 500, 800].flatMap((y) => [
+    { text: 'HOUSE STEW', x: 300, y, size: 40, bold: true },
+    ...[0, 1, 2, 3].map((row) => ({ text, x: 300, y: y + 45 + 12 * row, size: 10, bold: true })),
+  ]);
+  assert.deepEqual(
+    textsOf(await reader.read(await renderPage(blocks, 1200, 1600))),
+    blocks.map((block) => block.text),
+  );
 });
 
 test('reads a very long screenshot from top to bottom', async () => {

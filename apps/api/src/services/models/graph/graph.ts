@@ -45,6 +45,13 @@ export class Graph {
     return this.nodes.some((node) => node.attribute.some(({ g, graphs }) => g || graphs?.length));
   }
 
+  setOutputs(types: Record<string, 'FLOAT' | 'INT64'>): void {
+    this.proto.output = Object.entries(types).map(([name, type]) => ({
+      name,
+      type: { tensorType: { elemType: TensorProto.DataType[type] } },
+    }));
+  }
+
   /** Lets the input have any height and width. */
   freeInputSize(): void {
     const dim = [{ dimValue: 1 }, { dimValue: 3 }, { dimParam: 'height' }, { dimParam: 'width' }];
@@ -139,14 +146,19 @@ export function intsOf(node: Node, name: string): number[] {
 }
 
 /** `opType` may start with a domain, as in `com.microsoft:Gelu`. */
-export function makeNode(opType: string, input: string[], output: string, attributes: Attributes = {}): Node {
+export function makeNode(
+  opType: string,
+  input: string[],
+  output: string | string[],
+  attributes: Attributes = {},
+): Node {
   const { AttributeType } = AttributeProto;
   const [name, domain] = opType.split(':').reverse();
   return NodeProto.create({
     opType: name,
     domain,
     input,
-    output: [output],
+    output: [output].flat(),
     attribute: Object.entries(attributes).map(([name, value]) => {
       if ('int' in value) return { name, type: AttributeType.INT, i: value.int };
       if ('ints' in value) return { name, type: AttributeType.INTS, ints: value.ints };
