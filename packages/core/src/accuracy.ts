@@ -6,7 +6,7 @@ export const ESTIMATE_ACCURACY = {
   proteinErrorPercent: 29,
   rangeCoveragePercent: 59,
   mediumConfidenceErrorPercent: 29,
-  lowConfidenceErrorPercent: 34,
+  lowConfidenceErrorPercent: 33,
   dishCount: 5668,
   restaurantCount: 37,
 } as const;

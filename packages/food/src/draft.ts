@@ -29,12 +29,12 @@ function confidenceOf(
   identity: Identity,
   { name, description }: ItemReading,
   styles: readonly StyleId[],
-  isMeasured: boolean,
+  isSpecified: boolean,
 ): Draft['confidence'] {
   const { basis, head, course } = identity;
   if (isNameless(identity) || (head && isShakyGuess(head.mention))) return 'low';
 
-  const isOpen = !isMeasured && present(description).filter(({ term }) => term.foodId).length < 3;
+  const isOpen = !isSpecified && present(description).filter(({ term }) => term.foodId).length < 3;
   const isVague =
     styles.some((style) => style === 'combo' || style === 'platter' || style === 'family') ||
     (basis === 'ingredient' && (course === 'main' || present(name).some(isUnknown)));
@@ -53,6 +53,11 @@ export function draftDish(item: MenuItemText): Draft {
   const measures = applyMeasures(plain, reading, identity);
   const items = prepare(plain, styles, identity);
   const traits = dishTraits(identity, reading, [...styles, ...measures], bulk);
-  const confidence = confidenceOf(identity, reading, styles, measures.includes('weight'));
+  const confidence = confidenceOf(
+    identity,
+    reading,
+    styles,
+    measures.includes('weight') || items.some(({ origin }) => origin === 'side'),
+  );
   return { reading, identity, composition, marks, diets, styles, items, traits, confidence };
 }

@@ -49,6 +49,14 @@ describe('building the plate', () => {
     assert.ok(plateOf('Buffalo chicken', { section: 'Pizza' }).pizzaCrust);
   });
 
+  test('a main that lists no meat is not given any', () => {
+    for (const name of ['Cauliflower', 'Autumn glow']) {
+      const dish = estimateDish({ name, description: 'squash, tahini, pomegranate', section: 'Mains' });
+      assert.equal(dish.course, 'main');
+      assert.ok(midpoint(dish, 'protein') < 20);
+    }
+  });
+
   test('slips, lost spaces and capitals give the same plate', () => {
     for (const name of ['CHICKEN TIKKA MASALA', 'Chlcken Tikka MasaIa', 'ChickenTikkaMasala']) {
       assert.deepEqual(plateOf(name), plateOf('Chicken tikka masala'));
@@ -100,6 +108,8 @@ describe('course', () => {
     ['main', 'starter'],
     [
       ['Margarita Pizza'],
+      ['Pizza Corona'],
+      ["Red's double", 'Burgers'],
       ['Margarita', 'Pizza'],
       ['Beer-battered cod'],
       ['Penne vodka'],

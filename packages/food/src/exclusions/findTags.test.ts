@@ -87,6 +87,8 @@ describe('words that only look like a key', () => {
   ]);
   expectAll('absent', 'seafood', [salad('oyster mushroom'), salad('crab apple'), salad('fromage râpé')]);
   expectAll('flagged', 'pork', ['Turkey bacon club', 'Chicken bacon ranch wrap', salad('roast beef ham and mustard')]);
+  expectAll('contains', 'dairy', ['Coconut cream pie', 'Coconut ice cream']);
+  expectAll('absent', 'pork', [salad('lobster meat')]);
   expectAll('contains', 'nuts', [salad('peanut butter'), salad('almond milk')]);
 });
 
@@ -94,7 +96,7 @@ describe('what is unsure is possible', () => {
   expectAll('possible', 'seafood', [salad('chicken or shrimp'), salad('choice of tofu, salmon, beef')]);
   for (const key of ['pork', 'seafood', 'dairy', 'nuts']) expectAll('possible', key, ['Zorblax', '']);
   expectAll('possible', 'nuts', [salad('crushed pea…'), salad('may contain almonds')]);
-  expectAll('possible', 'pork', ['Lumberjack burger', 'Soup of the day']);
+  expectAll('possible', 'pork', ['Lumberjack burger', 'Soup of the day', 'Meat pie', 'Mixed meat kebab']);
   expectAll('possible', 'seafood', [{ name: 'Seared quillback', description: 'corn, tomato, basil' }]);
 });
 

@@ -1,4 +1,4 @@
-import { foodOf } from '../plate/head';
+import { foodOf, namesCentrepiece } from '../plate/head';
 import { isCentrepiece } from '../plate/kinds';
 import { isListSeparator, type Mention } from '../text/mentions';
 import { isDescribed } from './detail';
@@ -26,7 +26,15 @@ function headingEvidence({ reading: { section }, composition, identity }: TagSou
   });
 }
 
-function wordEvidence({ reading, composition, marks, diets }: TagSources): Evidence[] {
+/** The word "meat" beside one that says which: "lobster meat", "carne de sirloin", "meats: add chicken". */
+function isNamedMeat({ term, field: { mentions }, at }: Mention): boolean {
+  if (term.foodId !== 'meat') return false;
+  const [previous, ...following] = [mentions[at - 1], ...mentions.slice(at + 1, at + 4)];
+  if (previous && (namesCentrepiece(previous) || /^(?:white|dark)$/.test(previous.words))) return true;
+  return following.some((next) => next.words === ':' || next.term.link === 'of') && following.some(namesCentrepiece);
+}
+
+function wordEvidence({ reading, marks, diets }: TagSources): Evidence[] {
   const { name, otherName, description, notes } = reading;
   const printed = [name, otherName, description, ...notes, ...marks.meanings].flatMap(printedEvidence);
   // The fish of "Vegan fish and chips" is no fish, in the description either.
@@ -36,19 +44,13 @@ function wordEvidence({ reading, composition, marks, diets }: TagSources): Evide
       .filter(({ key, mention }) => diets.byName.has(key) && isInName(mention))
       .map(({ mention }) => mention.words),
   );
-  const saysWhichMeat = composition.items.some(
-    ({ food, stated }) => stated && food.id !== 'meat' && isCentrepiece(food),
-  );
   const described = isDescribed(reading);
   return printed.filter((found) => {
     if (diets.byName.has(found.key) && imitated.has(found.mention.words)) return false;
     return (
       found.printed ||
       found.sure ||
-      !(
-        (saysWhichMeat && found.mention.term.foodId === 'meat') ||
-        (described && isLongShot(found) && found.mention.field.kind !== 'name')
-      )
+      !(isNamedMeat(found.mention) || (described && isLongShot(found) && found.mention.field.kind !== 'name'))
     );
   });
 }

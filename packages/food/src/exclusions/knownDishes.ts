@@ -15,6 +15,7 @@ import {
   type ItemReading,
   type Mention,
 } from '../text/mentions';
+import type { FamilyId } from '../words/families';
 import { foodsIn, isDescribed, isEastAsian } from './detail';
 import { possibleEvidence, recipeEvidence, type Evidence } from './evidence';
 
@@ -24,6 +25,9 @@ export interface Understanding {
   composition: Composition;
 }
 
+/** These are put together from what their descriptions list, with little to hide but the dressing. */
+const ASSEMBLED = new Set<FamilyId | undefined>(['salad', 'burger', 'sandwich', 'wrap', 'pizza']);
+const FULL_LIST = 4;
 const BARE_FAMILIES = new Set(FAMILIES_DISHES);
 
 /** A table's reason that says "sometimes" or "may" counts only where the menu gives nothing else to go on. */
@@ -67,12 +71,16 @@ function stillLikely(hint: Evidence, { reading, identity, composition }: Underst
   const { entry, generic, head, family } = identity;
   if (isLongShot(hint) && (described || (generic && composition.items.some(({ stated }) => stated)))) return false;
   if (described && isPlaceholder(identity)) return false;
+  const listsToppings = described && ASSEMBLED.has(family) && foodsIn(reading.description).length >= FULL_LIST;
+  if (listsToppings && hint.reason === entry.mayContain?.[hint.key] && hint.key !== 'seafood') return false;
   if (hint.key !== 'dairy' || !(isPlaceholder(identity) || family === 'salad')) return true;
   // A plain steak is often buttered, but not one that the menu sauces some other way.
   const others = [...present(reading.name), ...foodsIn(reading.description)].filter(
     (mention) => mention !== head?.mention,
   );
-  return !isEastAsian(reading) && !(isPlainProtein(entry) && others.some(isFoodMention));
+  return (
+    !isEastAsian(reading) && !((isPlainProtein(entry) || identity.basis === 'ingredient') && others.some(isFoodMention))
+  );
 }
 
 /** Only the name is trusted to replace a dish's usual meat: a description may just be listing what else is in it. */
@@ -139,12 +147,21 @@ export function knownEvidence(understanding: Understanding): Evidence[] {
     ...accompanying([section, ...notes]),
   ]
     .filter((mention) => isAnotherDish(mention, identity))
-    .flatMap(({ term, choice, field }) => {
+    .flatMap(({ term, choice, field, zone }) => {
       const dish = term.dish!;
+      // Among a description's ingredients, "grilled salmon" or "shishito peppers" is only that.
+      const isWholeDish =
+        !term.family &&
+        !isPlainProtein(dish) &&
+        (field.kind !== 'description' ||
+          zone === 'side' ||
+          dish.course === 'main' ||
+          dish.course === 'dessert' ||
+          /platter|sampler/i.test(identity.entry.name));
       const isGone = (food: Food) =>
         withdrawn(food) || (food.id === dish.swap && namesProtein && field.kind === 'name');
       return dishEvidence(dish, isGone)
-        .filter((found) => found.sure || !(term.family ?? isLongShot(found)))
+        .filter((found) => found.sure || (isWholeDish && !isLongShot(found)))
         .map((found) => ({ ...found, sure: found.sure && !choice }));
     });
   return [...ownEvidence(understanding, withdrawn), ...others];

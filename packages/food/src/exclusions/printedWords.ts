@@ -1,11 +1,19 @@
 import type { ExclusionKey } from '@menu-calories/core';
-import { getFood } from '../foods';
+import { getFood, type Food } from '../foods';
 import { foodOf } from '../plate/head';
 import { lexicon } from '../text/lexicon';
 import { isShakyGuess, type Field, type Mention } from '../text/mentions';
 import { wordsOf, type Phrase } from '../text/phrases';
 import { HAS_CJK } from '../text/tokenize';
 import { possibleEvidence, type Evidence } from './evidence';
+
+/** Why a made-up food holds a key: "pesto: usually made with pine nuts". */
+function sourceOf(food: Food, key: ExclusionKey): string | undefined {
+  const source = [...food.madeOf].map(getFood).find((part) => part !== food && part.contains.includes(key));
+  return source && food.role !== 'protein' && food.role !== 'cheese'
+    ? `${food.name}: usually made with ${source.name}`
+    : undefined;
+}
 
 /** The keys that a phrase means, and whether surely. Inside a longer phrase, only what is sure counts. */
 function keysOf(match: Phrase, owner: Mention): { key: ExclusionKey; sure: boolean; reason?: string }[] {
@@ -35,7 +43,7 @@ function keysOf(match: Phrase, owner: Mention): { key: ExclusionKey; sure: boole
     isWhole || !owner.term.dish?.swap || food.role !== 'protein' || Object.hasOwn(owner.term.dish.parts, food.id)
       ? food.contains
       : [];
-  return [...bare, ...held.map((key) => ({ key, sure: true })), ...possible];
+  return [...bare, ...held.map((key) => ({ key, sure: true, reason: sourceOf(food, key) })), ...possible];
 }
 
 /** "Milk" is dairy itself, where "pancakes" are only usually made with it. */

@@ -37,7 +37,7 @@ export function unknownEvidence({ reading, identity, composition: { items } }: U
   const mayBeAnyFood = isSavoury && openness === 'foreign';
   const statedRoles = items.filter(({ stated }) => stated).map(({ food }) => food.role);
   const namesProtein = statedRoles.includes('protein');
-  const listsBody = namesProtein || statedRoles.includes('cheese') || statedRoles.includes('base');
+  const listsBody = namesProtein || statedRoles.includes('cheese');
   // Under a name that may itself be the meat or fish, a list of garnishes explains nothing.
   if (isDescribed(reading) && !(isNameless(identity) && mayBeAnyFood && !listsBody)) return [];
   if (basis === 'nothing' || (head && isShakyGuess(head.mention)))

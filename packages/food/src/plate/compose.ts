@@ -1,5 +1,14 @@
 import { getFood, type Food } from '../foods';
-import { accompanying, isFoodMention, isShakyGuess, present, type ItemReading, type Mention } from '../text/mentions';
+import {
+  accompanying,
+  isFoodMention,
+  isForeign,
+  isListSeparator,
+  isShakyGuess,
+  present,
+  type ItemReading,
+  type Mention,
+} from '../text/mentions';
 import { FAMILIES } from '../words/families';
 import { foodOf, namesCentrepiece, toHead } from './head';
 import type { Identity } from './identify';
@@ -7,6 +16,8 @@ import { isCentrepiece, kindOf } from './kinds';
 import { PlateBuilder, type Composition } from './plateBuilder';
 
 const MAX_ADDITIONS = 24;
+/** A text that lists this many foods and no meat has no meat. */
+const FULL_LIST = 3;
 
 /** The proteins that a dish's own name holds: the "lamb" of "lamb vindaloo". */
 function proteinsWithin({ field, start, end }: Mention): Food[] {
@@ -82,9 +93,12 @@ export function compose(
   for (const mention of mentions.filter((other) => !isProtein(other))) add(plate, mention, identity);
 
   const inHeading = present(section).filter(isFoodMention);
-  if (inHeading.length === 1 && namesCentrepiece(inHeading[0]))
+  if (inHeading.length > 0 && inHeading.every(namesCentrepiece) && !section.mentions.some(isListSeparator)) {
     takeFromName(plate, [foodOf(inHeading[0])!], inHeading[0]);
-  plate.fillVacancy(mentions);
+  }
+  if (!head) plate.dropPlainBase();
+  // A name that we cannot read may itself be the meat.
+  plate.fillVacancy(mentions, mentions.length >= FULL_LIST && !title.mentions.some(isForeign));
 
   for (const mention of [...title.mentions, ...description.mentions]) {
     if (mention.absent === 'negated' || mention.imitation) plate.remove(mention);

@@ -14,7 +14,7 @@ function isAddOn({ mentions: [first, second] }: Field, head?: Head): boolean {
 
 /** Where an item belongs on this menu, given the course that such a dish usually is. */
 export function courseOf(usual: Course, head: Head | undefined, { name, section }: ItemReading): Course {
-  const isMeal = head && !head.weak && usual === 'main';
+  const isMeal = head?.family && !head.weak && usual === 'main';
   if (headingCourse(section) === 'extra' && !isMeal) return 'extra';
   if (usual === 'drink') return usual;
   if (isAddOn(name, head)) return 'extra';

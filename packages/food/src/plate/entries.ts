@@ -37,6 +37,13 @@ function ingredientEntry(food: Food): DishEntry {
   return { name, course: COURSE_ALONE[role] ?? 'side', parts };
 }
 
+/** A vegetable that is a course of its own comes roasted or fried, and far bigger than as a side. */
+export function vegetableEntry({ id, name }: Food, course: 'main' | 'starter'): DishEntry {
+  return course === 'main'
+    ? { name, course, parts: { [id]: 280, oil: 28 }, sides: { rice: 150 } }
+    : { name, course, parts: { [id]: 200, oil: 22 } };
+}
+
 export function entryOf({ term, course, familyWord, food }: Head): DishEntry {
   if (course && term.dish) return term.dish;
   return familyWord ? familyEntry(familyWord) : ingredientEntry(food!);

@@ -63,14 +63,17 @@ function drinkRank(contest: Contest): number {
       other.course !== 'drink' &&
       (!other.weak || other.course === 'dessert' || other.food?.role === 'base'),
   );
-  if (precedesDish || all.some(namesCentrepiece) || (isLinkedBy('of', contest) && earlier.some(isFood)))
+  const followsDish = earlier.some(({ weak, course }) => !weak && course !== 'drink' && course !== 'dessert');
+  if (precedesDish || followsDish || all.some(namesCentrepiece) || (isLinkedBy('of', contest) && earlier.some(isFood)))
     return RANK.flavouring;
   return later.length === 0 && (head.term.family ?? earlier.every(({ weak }) => weak))
     ? RANK.closingDrink
     : RANK.secondary;
 }
 
-function weakRank({ head: { food, term, family, mention }, later }: Contest): number {
+function weakRank({ head: { food, term, family, course, mention }, later }: Contest): number {
+  // In "kale Caesar" the dressing's name is the dish's.
+  if (food?.role === 'sauce' && course === 'main') return RANK.secondary;
   if (food) return namesCentrepiece({ term }) ? RANK.centrepiece : (ROLE_RANK[food.role] ?? RANK.other);
   // "A bowl of fruit" is fruit, and "breakfast potatoes" are potatoes.
   if (family !== 'breakfast' && mention.field.mentions[mention.at + 1]?.term.link === 'of') return RANK.container;
@@ -119,7 +122,8 @@ function score(contest: Contest): number {
   }
   if (earlier.length > 0 && mention.clause > earlier[0].mention.clause) rank -= PENALTY.laterClause;
   // English puts the main word last, unless it is listing things. The Romance languages put it first.
-  const firstWins = isLinkedBy('of', contest) || isLinkedBy('and', contest) || (weak && namesCentrepiece(head));
+  const rivals = { ...contest, earlier: weak ? earlier : earlier.filter((other) => !other.weak) };
+  const firstWins = isLinkedBy('of', rivals) || isLinkedBy('and', rivals) || (weak && namesCentrepiece(head));
   return rank + (firstWins ? -mention.at : mention.at) / 1000;
 }
 

@@ -55,8 +55,12 @@ function saysMore(heading: Head, head: Head): boolean {
     );
   }
   // Kitchens name dishes after cocktails, but a cola under Burgers is still a cola.
-  if (entry.course === 'drink') return isAlcoholic(entry) && (!head.familyWord || head.familyWord === 'cocktail');
+  if (entry.course === 'drink')
+    return (
+      !(head.term.dish ?? head.food) || (isAlcoholic(entry) && (!head.familyWord || head.familyWord === 'cocktail'))
+    );
   if (head.weak) return isFillingOf(heading, head);
+  if (heading.family === 'soup' && (head.familyWord === 'noodles' || head.familyWord === 'pasta')) return true;
   if (NAME_SHARERS.has(heading.family) && NAME_SHARERS.has(head.family))
     return heading.family !== head.family && !saysFamily(head);
   if (!head.family && heading.used.includes(head.mention)) return true;

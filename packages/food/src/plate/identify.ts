@@ -1,10 +1,10 @@
 import type { Course } from '@menu-calories/core';
 import type { DishEntry } from '../schema';
 import { headingCourse } from '../text/assess';
-import { isShakyGuess, isUnknown, present, type ItemReading, type Mention } from '../text/mentions';
+import { isShakyGuess, isUnknown, present, type Field, type ItemReading, type Mention } from '../text/mentions';
 import { FAMILIES, type FamilyId } from '../words/families';
 import { courseOf } from './course';
-import { entryOf, familyEntry } from './entries';
+import { entryOf, familyEntry, vegetableEntry } from './entries';
 import { findHead } from './findHead';
 import { combine, foodOf, namesCentrepiece, type Head } from './head';
 import { headFromHeading } from './heading';
@@ -61,6 +61,10 @@ function misleads(head: Head, { description }: ItemReading, course?: Course): bo
 const isOnlyFlavour = ({ weak, food, course }: Head) =>
   weak && !course && food !== undefined && !['protein', 'side', 'base'].includes(food.role);
 
+const isPlainVegetable = (head: Head) =>
+  head.food?.role === 'vegetable' && head.food.grams >= 40 && Object.keys(entryOf(head).parts).length <= 2;
+const listsSides = (section: Field) => present(section).some(({ term }) => term.family === 'side');
+
 /** "Strawberry" under Drinks is a drink, and "Torta" under Desserts is no sandwich. */
 function fitsCourse(head: Head, { section }: ItemReading, course?: Course): boolean {
   const { weak, food } = head;
@@ -102,10 +106,13 @@ function findDish(reading: ItemReading): Found {
   const described = !head || isOnlyFlavour(head) ? findHead(description) : undefined;
   if (
     described &&
-    (!described.weak || isSavoury(described.mention)) &&
+    (!described.weak || described.family || isSavoury(described.mention)) &&
     (described.course === 'drink') === (course === 'drink')
   ) {
     return fromHead(described, 'description');
+  }
+  if (head && isPlainVegetable(head) && (course === 'main' || course === 'starter') && !listsSides(section)) {
+    return { entry: vegetableEntry(head.food!, course), head, generic: false, basis: 'ingredient' };
   }
   if (head && fitsCourse(head, reading, course))
     return fromHead(head.familyWord ? combine(head, head.mention.field) : head);

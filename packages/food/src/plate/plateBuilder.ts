@@ -15,15 +15,7 @@ export interface Composition {
 }
 
 /** In these a vegetable in the name is a topping; elsewhere it takes the meat's place: "mushroom tacos". */
-const MEAT_FAMILIES = new Set<FamilyId | undefined>([
-  undefined,
-  'burger',
-  'slider',
-  'steak',
-  'ribs',
-  'wings',
-  'hotDog',
-]);
+const MEAT_FAMILIES = new Set<FamilyId>(['burger', 'slider', 'steak', 'ribs', 'wings', 'hotDog']);
 /** A second dish beside the first is served no bigger than this. */
 const ACCOMPANIMENT_KCAL = { side: 250, name: 450 };
 
@@ -104,9 +96,11 @@ export class PlateBuilder implements Composition {
   }
 
   addFood(food: Food, mention: Mention): void {
-    const isRepeatedSauce =
-      food.role === 'sauce' && this.items.some((item) => item.stated && kindOf(item.food) === kindOf(food));
-    if (isRepeatedSauce || this.confirm(food) || this.replacePlainSauce(food)) return;
+    // A second bread or dressing is a choice, or the first one named again.
+    const isRepeated =
+      (food.role === 'sauce' || food.role === 'base') &&
+      this.items.some((item) => item.stated && kindOf(item.food) === kindOf(food));
+    if (isRepeated || this.confirm(food) || this.replacePlainSauce(food)) return;
     if (isCentrepiece(food) && this.swapIn(food, mention)) return;
     // Tea, wine or beer named in a dish only flavours it.
     if (food.role === 'liquid' && this.identity.course !== 'drink' && food.grams > 100) return;
@@ -136,12 +130,19 @@ export class PlateBuilder implements Composition {
     this.dropUsualSides();
   }
 
+  /** A plate that stands for a whole course gives up its rice or bread once the menu names another. */
+  dropPlainBase(): void {
+    const isStarch = ({ food }: PlateItem) => food.role === 'base' || food.role === 'side';
+    if (this.items.some((item) => item.stated && isStarch(item)))
+      this.items = this.items.filter((item) => item.stated || !isStarch(item));
+  }
+
   dropUsualSides(): void {
     this.items = this.items.filter((item) => item.origin !== 'usualSide');
   }
 
   /** Where no meat is named, what the name does give takes its place: "vegetable korma", "egg sandwich". */
-  fillVacancy(mentions: readonly Mention[]): void {
+  fillVacancy(mentions: readonly Mention[], isFullList: boolean): void {
     const { generic, family } = this.identity;
     const { vacancy } = this;
     if (!vacancy) return;
@@ -149,7 +150,9 @@ export class PlateBuilder implements Composition {
       ({ term, zone, field }) => term.foodId && zone !== 'side' && (generic || field.kind === 'name'),
     );
     const fillingRoles =
-      (generic || family === 'curry') && !MEAT_FAMILIES.has(family) ? ['protein', 'cheese', 'vegetable'] : [];
+      (generic || family === 'curry') && (family ? !MEAT_FAMILIES.has(family) : isFullList)
+        ? ['protein', 'cheese', 'vegetable']
+        : [];
     const [filling] = [
       ...named.filter(({ term, field }) => field.kind === 'name' && term.foodId === 'vegetables'),
       ...fillingRoles.flatMap((role) =>

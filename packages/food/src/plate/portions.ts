@@ -28,6 +28,8 @@ const LEAST_USUAL_SIDE = 0.7;
  * laboratories find at independent restaurants.
  */
 const SERVED_BY_INDEPENDENTS = new Set([...EAST_DISHES, ...MEXICAN_DISHES]);
+/** Below this share of a typical plate, a dish is light by nature rather than under-described. */
+const LEAST_BULK = 0.2;
 const TYPICAL_KCAL: Record<Course, number> = {
   main: 850,
   starter: 500,
@@ -39,7 +41,8 @@ const TYPICAL_KCAL: Record<Course, number> = {
 
 /** How far a plate is from a typical one. Long lists of ingredients overstate a dish and short ones understate it. */
 export function bulkOf(items: readonly PlateItem[], course: Course): number {
-  return Math.log(Math.max(20, totalKcal(items.filter(({ origin }) => origin !== 'side'))) / TYPICAL_KCAL[course]);
+  const kcal = totalKcal(items.filter(({ origin }) => origin !== 'side'));
+  return Math.log(Math.max(LEAST_BULK, kcal / TYPICAL_KCAL[course]));
 }
 
 const once = (names: readonly string[]): Traits => [...new Set(names)].map((name) => [name, 1]);

@@ -1,3 +1,4 @@
+import { getFood } from '../foods';
 import type { MenuItemText } from '../menuItem';
 import { isEnglish } from './english';
 import { NO_MEANING, namesFood, parseText, wordsOf, type ParsedText, type Phrase } from './phrases';
@@ -144,12 +145,15 @@ function markNegations(sentence: readonly Mention[]): void {
   });
 }
 
+const roleOf = ({ term }: Mention) => term.foodId && getFood(term.foodId).role;
+
 function markChoices(sentence: readonly Mention[]): void {
   sentence.forEach((mention, i) => {
     if (!isOr(mention)) return;
     const after = sentence.slice(i + 1, i + 5).find(isFoodMention);
     const before = sentence.slice(Math.max(0, i - 3), i).findLast(isFoodMention);
-    if (!after || !before) return;
+    // Some menus list ingredients with slashes, so a slash offers a choice only between two of a kind.
+    if (!after || !before || (mention.words === '/' && roleOf(before) !== roleOf(after))) return;
     after.choice = 'other';
     before.choice ??= 'first';
   });

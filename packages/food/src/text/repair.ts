@@ -65,8 +65,8 @@ function nearestStem(stem: string, { byEnd }: RepairIndex): string | undefined {
     const term = terms.get(candidate);
     // Five letters are too few to guess from, except where a miss would hide an allergen.
     if (stem.length <= 5 && candidate.length === 5 && !term?.allergens) continue;
-    // A first letter is seldom the wrong one in a short word.
-    if (stem.length < 7 && stem[0] !== candidate[0] && !term?.allergens) continue;
+    // A first letter may be cropped off, but is seldom the wrong one.
+    if (stem[0] !== candidate[0] && !(stem.length > 5 && candidate.endsWith(stem)) && !term?.allergens) continue;
     const cost = edits - (term?.allergens ? 0.4 : term ? 0.2 : 0);
     if (!best || cost < best.cost) best = { stem: candidate, cost };
   }

@@ -61,7 +61,7 @@ export const ALLERGEN_WORDS: readonly AllergenWords[] = [
   {
     key: 'pork',
     unsure: true,
-    words: `meat lover, meat feast, all meat, mixed meat, meaty, cold cuts, cured meat, deli meat, mixed grill, rillettes, terrine,
+    words: `meat, meat lover, meat feast, all meat, mixed meat, meaty, cold cuts, cured meat, deli meat, mixed grill, rillettes, terrine,
       gelatin, gelatine, manteca, parma, serrano curado, hawaiian, hawaii, hawaiana, cubano, worst, frikandel, secreto, presa, pluma, lomo, lombo, lombinho,
       肉末, 肉丝, 肉片, 肉碎, 肉丸, 肉饼, 鲜肉, 炒肉, 肉松, 里脊, 腰花, カツ, ひき肉, 挽肉, ホルモン, ロース`,
   },

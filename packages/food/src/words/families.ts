@@ -91,7 +91,7 @@ const families = {
     name: 'starter',
     words: `starters, appetizers, appetisers, apps, small plates, shareables, sharers, to start, for the table, snacks, bar snacks, nibbles, tapas,
       raciones, mezze, meze, raw bar, first course, entrantes, entradas, aperitivos, antojitos, botanas, para picar, primeros, hors d oeuvres,
-      antipasti, stuzzichini, vorspeisen, vorspeise, petiscos, voorgerechten, borrelhapjes, hapjes, 前菜, 凉菜, 冷菜, 小吃, 开胃菜, おつまみ, 一品料理`,
+      nos entrees, les entrees, per cominciare, antipasti, stuzzichini, vorspeisen, vorspeise, petiscos, voorgerechten, borrelhapjes, hapjes, 前菜, 凉菜, 冷菜, 小吃, 开胃菜, おつまみ, 一品料理`,
     course: 'starter', hides: ANY, parts: { chicken: 90, bread: 60, vegetables: 70, oil: 22 },
   },
   side: {

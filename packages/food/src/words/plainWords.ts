@@ -9,7 +9,7 @@ export const KITCHEN_WORDS = `
   sauce dressing glaze drizzle reduction puree emulsion jus broth seasoning spice rub marinade blend mix medley crust dough shell topping filling
   flavor flavour flavored garnish portion serving order scoop stack pot pan oven fire flame wood charcoal hickory mesquite applewood cedar plank
   angus wagyu kobe prime choice certified usda grass fed freerange freerun atlantic pacific alaskan norwegian scottish gulf heirloom vine sea garden
-  fry barbecue barbeque bbq lump sundried squeezed peppered chop loaf slab ring ball stick chip link bone skin spread powder zest peel ripe ripened
+  fry shucked barbecue barbeque bbq lump sundried squeezed peppered chop loaf slab ring ball stick chip link bone skin spread powder zest peel ripe ripened
   fired pressed brewed blended sprinkled covered prepared preserved fermented seeded skewered butterflied deboned julienne browned burnt smash
   diver line caught heritage rustic country farmhouse steakhouse pub bistro extra virgin sharp chunky fine dijonnaise mignonette cajun creole
   bananaleaf bananaleaves curryleaves limeleaves lotusleaf bayleaf halfshell riceflour
@@ -41,13 +41,13 @@ export const FILLER_WORDS = `
   casa clasico clasica classique classico classica klassisch tradicional bio cal kcal calories unless noted freedelivery freerefill non
 `;
 
-/** Names of places and people that the English word list lacks, so that they are not mistaken for a misread food. */
+/** Names that the English word list lacks, so that they are not mistaken for a misread food. */
 export const OTHER_WORDS = `
-  america arizona aztec birmingham brooklyn buckingham cancun carolina catalina chatham cheltenham chicago dakota durango durham graham
-  gotham hampshire hampton hamilton italia italy laredo louisiana manhattan maria montana montreal nottingham oaxaca portland roman
+  america arizona aztec birmingham brooklyn buckingham cameron cancun carolina catalina chatham cheltenham chicago dakota durango durham graham
+  gotham hampshire honeynut hampton hamilton italia italy laredo louisiana manhattan maria montana montreal nottingham oaxaca portland roman
   romagna saigon siberian sonoma texan texas tuscany vermont virginia
 `;
 
 /** Aliases that mean something else far more often than they mean the food, in another language or in English. */
 export const FALSE_FRIENDS =
-  'the, pan, bar, sale, room, pain, brand, house, special, side, hot, plain, green, red, white, wild, rare, die, en, pie de, mar, sin, con, son, an, as, come, dress, fond, col, door, back, light, original, classic, regular, grain, leaves, patty, patties, cons, medallions, don, chip, ball, stick, ring, late';
+  'the, pan, bar, sale, room, pain, brand, house, special, side, hot, plain, green, red, white, wild, rare, die, en, pie de, mar, sin, con, son, an, as, come, dress, fond, col, door, back, light, original, classic, regular, grain, leaves, patty, patties, wedge, cons, medallions, don, chip, ball, stick, ring, late';

@@ -2,7 +2,7 @@ import type { IngredientTable } from '../../schema';
 
 // prettier-ignore
 export const MEATS: IngredientTable = {
-  meat: { name: 'meat', role: 'protein', grams: 150, of: { beef: 2, pork: 1 }, mayContain: { pork: 'the kind of meat is not named' }, aliases: 'carne, viande, fleisch, vlees, carnes, mixed meat, mince, minced meat, ground meat, carne picada, carne molida, carne moída, carne macinata, viande hachée, hackfleisch, hack, gehakt, thit, daging, 肉, 肉片, 肉丝, 肉絲, 肉末, 肉丁, ひき肉, 挽肉' },
+  meat: { name: 'meat', role: 'protein', grams: 150, of: { beef: 2, chickenThigh: 1 }, mayContain: { pork: 'the kind of meat is not named' }, aliases: 'carne, viande, fleisch, vlees, carnes, mixed meat, mince, minced meat, ground meat, carne picada, carne molida, carne moída, carne macinata, viande hachée, hackfleisch, hack, gehakt, thit, daging, 肉, 肉片, 肉丝, 肉絲, 肉末, 肉丁, ひき肉, 挽肉' },
   beef: { name: 'beef', role: 'protein', grams: 150, fdcId: 170609, per100g: [230, 28.4, 0, 12.4], aliases: 'carne de res, res, vacuno, buey, boeuf, manzo, bovino, rind, rindfleisch, rinder, carne bovina, carne de vaca, vaca, rundvlees, angus, wagyu, kobe, neua, nuea, nua, thit bo, gyu, gyuniku, sapi, sogogi, 牛, 牛肉, 肥牛, 和牛, ビーフ' },
   steak: { name: 'steak', role: 'protein', grams: 200, fdcId: 168727, per100g: [243, 27, 0, 14.2], aliases: 'beefsteak, bistec, bistek, bistecca, bife, biefstuk, bifteck, tagliata, pavé de boeuf, chateaubriand, flat iron, 牛排, 牛扒, ステーキ' },
   sirloin: { name: 'sirloin', role: 'protein', grams: 190, fdcId: 169457, per100g: [212, 29.3, 0, 9.67], aliases: 'sirloin steak, top sirloin, rump, rump steak, rumsteck, picanha, alcatra, tri tip, hüftsteak, cuadril, 西冷, サーロイン' },
@@ -48,7 +48,7 @@ export const MEATS: IngredientTable = {
   porkTenderloinRaw: { name: 'raw pork tenderloin', role: 'protein', grams: 150, fdcId: 168249, per100g: [109, 21, 0, 2.17], contains: ['pork'] },
   loin: { name: 'loin', role: 'protein', grams: 160, of: { sirloin: 1 }, mayContain: { pork: 'the cut may be pork' }, aliases: 'tenderloin, lomo, lomito, solomillo, lombo, longe, lende' },
   lamb: { name: 'lamb', role: 'protein', grams: 160, fdcId: 172546, per100g: [271, 25.5, 0, 18], aliases: "mutton, hogget, noisettes d'agneau, cordero, borrego, lechazo, agneau, mouton, agnello, abbacchio, lamm, lammfleisch, cordeiro, carneiro, lamsvlees, lams, gosht, kuzu, kambing, 羊, 羊肉, ラム, ラム肉, マトン" },
-  lambChop: { name: 'lamb chops', role: 'protein', grams: 170, fdcId: 174375, per100g: [297, 26.1, 0, 20.6], aliases: "rack of lamb, lamb rack, lamb cutlet, chuletas de cordero, chuletillas, carré d'agneau, côtelettes d'agneau, lammkotelett, lammkarree, pirzola, 羊排, 羊扒, ラムチョップ" },
+  lambChop: { name: 'lamb chops', role: 'protein', grams: 170, fdcId: 174375, per100g: [297, 26.1, 0, 20.6], aliases: "lamb rib, rack of lamb, lamb rack, lamb cutlet, chuletas de cordero, chuletillas, carré d'agneau, côtelettes d'agneau, lammkotelett, lammkarree, pirzola, 羊排, 羊扒, ラムチョップ" },
   lambShank: { name: 'lamb shank', role: 'protein', grams: 240, fdcId: 174371, per100g: [243, 28.4, 0, 13.5], aliases: "souris d'agneau, lammhaxe, stinco di agnello, lamsschenkel, nalli" },
   lambLeg: { name: 'leg of lamb', role: 'protein', grams: 170, fdcId: 174373, per100g: [242, 26.2, 0, 14.4], aliases: 'lamb leg, roast lamb, gigot, pierna de cordero, lammkeule, lamsbout, 羊腿' },
   groundLamb: { name: 'ground lamb', role: 'protein', grams: 130, fdcId: 172544, per100g: [283, 24.8, 0, 19.6], aliases: 'minced lamb, lamb mince, keema, kheema, qeema, kiyma, lammhack' },

@@ -3,7 +3,7 @@ import type { DishEntry } from '../../../schema';
 /** Salads and soups of American and international menus. */
 // prettier-ignore
 export const SALADS_AND_SOUPS_DISHES: DishEntry[] = [
-  { name: 'Caesar salad', aliases: 'Caesar, Ceasar salad, ensalada César, salade César, 凯撒沙拉, シーザーサラダ', course: 'main', parts: { romaine: 170, caesarDressing: 55, parmesan: 20, croutons: 28 } },
+  { name: 'Caesar salad', aliases: 'caesar, cesar, Caesar, Ceasar salad, ensalada César, salade César, 凯撒沙拉, シーザーサラダ', course: 'main', parts: { romaine: 170, caesarDressing: 55, parmesan: 20, croutons: 28 } },
   { name: 'Chicken Caesar salad', aliases: 'chicken Caesar', course: 'main', parts: { chickenBreast: 120, romaine: 170, caesarDressing: 58, parmesan: 20, croutons: 28 }, swap: 'chickenBreast' },
   { name: 'House salad', aliases: 'garden salad, green salad, mixed salad, tossed salad, dinner salad, mixed green salad, ensalada verde, ensalada de la casa, salade verte, insalata mista, insalata verde, gemischter Salat, salada mista', course: 'starter', parts: { mixedGreens: 100, tomato: 45, cucumber: 40, carrot: 20, redOnion: 10, vinaigrette: 38 } },
   { name: 'Cobb salad', aliases: 'Cobb', course: 'main', parts: { chicken: 115, romaine: 160, bacon: 28, egg: 50, avocado: 60, blueCheese: 32, tomato: 55, vinaigrette: 50 }, swap: 'chicken' },
