@@ -20,7 +20,10 @@ const LABEL_SMOOTHING = 0.02;
 const INPUT_DROPOUT = 0.12;
 
 export function dropInputs(input: Float32Array, dice: Dice): Float32Array {
-  return input.map((value) => (value === 0 || dice.chance(INPUT_DROPOUT) ? 0 : value / (1 - INPUT_DROPOUT)));
+  const kept = input.slice();
+  for (let at = 0; at < kept.length; at++)
+    if (kept[at] !== 0) kept[at] *= dice.chance(INPUT_DROPOUT) ? 0 : 1 / (1 - INPUT_DROPOUT);
+  return kept;
 }
 
 const blankLike = (network: Network): Network =>
@@ -29,6 +32,10 @@ const blankLike = (network: Network): Network =>
     biases: new Float32Array(layer.biases.length),
   }));
 
+function addScaled(target: Float32Array, source: Float32Array, scale: number): void {
+  for (let at = 0; at < source.length; at++) target[at] += scale * source[at];
+}
+
 function addGradient(network: Network, gradient: Network, input: Float32Array, label: number): void {
   const outputs = activations(network, input);
   const classes = outputs[network.length].length;
@@ -36,16 +43,16 @@ function addGradient(network: Network, gradient: Network, input: Float32Array, l
     (probability, at) => probability - (at === label ? 1 - LABEL_SMOOTHING : 0) - LABEL_SMOOTHING / classes,
   );
   for (let depth = network.length - 1; depth >= 0; depth--) {
-    const [values, { weights }, sums, width] = [outputs[depth], network[depth], gradient[depth], error.length];
+    const values = outputs[depth];
     const earlier = new Float32Array(values.length);
-    for (let to = 0; to < width; to++) sums.biases[to] += error[to];
-    for (let from = 0; from < values.length; from++) {
-      const [value, at] = [values[from], from * width];
-      if (value === 0) continue;
-      for (let to = 0; to < width; to++) sums.weights[at + to] += value * error[to];
-      if (depth > 0) for (let to = 0; to < width; to++) earlier[from] += weights[at + to] * error[to];
+    for (let to = 0; to < error.length; to++) {
+      if (error[to] === 0) continue;
+      const start = to * values.length;
+      gradient[depth].biases[to] += error[to];
+      addScaled(gradient[depth].weights.subarray(start), values, error[to]);
+      if (depth > 0) addScaled(earlier, network[depth].weights.subarray(start, start + values.length), error[to]);
     }
-    error = earlier;
+    if (depth > 0) error = earlier.map((value, from) => (values[from] > 0 ? value : 0));
   }
 }
 

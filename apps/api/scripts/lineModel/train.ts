@@ -6,8 +6,8 @@ import { Dice } from './dice';
 import type { LabelledPage } from './examples';
 import { dropInputs, fit, storeNetwork, type Example } from './fit';
 
-const PASS_COUNT = 3;
-const EPOCHS = 14;
+const PASS_COUNT = 2;
+const EPOCHS = 12;
 const CHECK_EVERY = 12;
 
 function report(title: string, network: Network, examples: readonly Example[]): void {

@@ -1,19 +1,10 @@
 import type { FailureCause } from '@menu-calories/core';
 import { assessFoodText, sectionCourse } from '@menu-calories/food';
 import type { PageText } from '../ocr/types';
-import type { FoundItem, ParsedPage } from './parsePage';
+import { isKnownFood } from './items/credible';
+import type { ParsedPage } from './parsePage';
 import { median, share } from './statistics';
 import { NUTRITION_LABEL, RECIPE_LINE } from './text/vocabulary';
-
-function isKnownFood({ text }: FoundItem): boolean {
-  const name = assessFoodText(`${text.name} ${text.otherName ?? ''}`);
-  const description = assessFoodText(text.description ?? '');
-  return (
-    name.namesDish ||
-    (name.namesIngredient && name.foodShare > 0.4) ||
-    (description.namesIngredient && description.foodShare > 0.3)
-  );
-}
 
 /** Whether a page's items are a menu's, and not those of a receipt, a label, a recipe or a notice. */
 export function isMenu({ items, lines }: ParsedPage): boolean {
@@ -32,7 +23,7 @@ export function isMenu({ items, lines }: ParsedPage): boolean {
   const complete = known.filter((item) => item.priced || item.text.printedKcal);
   const enough =
     known.length >= 3 ||
-    complete.length >= Math.min(2, offered.length) ||
+    complete.length >= Math.min(2, offered.length / 3) ||
     (known.length === 2 && known.every((item) => item.text.description));
   return (
     evidence > 0 &&

@@ -1,6 +1,7 @@
 import type { Fragment } from '../layout/fragment';
 import { HAN_OR_KANA, type Letter } from '../layout/run';
 import type { PageRoles } from '../roles/classify';
+import { lookOf } from '../roles/look';
 import { minBy } from '../statistics';
 import { ANY_PRICE } from '../text/figures';
 import type { Legend } from '../text/marks';
@@ -42,11 +43,18 @@ function closeBrackets(name: string): string {
   return name.lastIndexOf('(') > name.lastIndexOf(')') ? `${name})` : name;
 }
 
+/** A word in much smaller capitals before a name is a badge: "NEW", "SPICY". */
+function badgeLength({ text, letters, height }: Fragment): number {
+  const length = /^\p{Lu}{3,8} (?=\p{Lu}{3}.{3})/u.exec(text)?.[0].length ?? 0;
+  const shrink = length && lookOf(letters.slice(length), height).pitch - lookOf(letters.slice(0, length), height).pitch;
+  return shrink > Math.log(1.4) ? length : 0;
+}
+
 /** Where a name stops short of the end of its line: at a list of ingredients, a price, or where the line model says. */
 function findEnd(line: Fragment, roles: PageRoles): number | undefined {
   const ends = [INGREDIENT_LIST.exec(line.text)?.index, ANY_PRICE.exec(line.text)?.index, roles.nameEndOf(line)];
   return minBy(
-    ends.filter((end) => end !== undefined && end > 1),
+    ends.filter((end) => end !== undefined && /\p{L}/u.test(line.text.slice(0, end))),
     Number,
   );
 }
@@ -60,7 +68,10 @@ export function readName(lines: readonly Fragment[], roles: PageRoles, legend: L
     const trimmed = trim(line.text.slice(0, end), legend);
     const text = end === undefined ? line.text : line.text.slice(0, trimmed.end || end);
     const wraps = end === undefined && index < lines.length - 1;
-    parts.push(text + (wraps ? (/^(?:,|-| ?[&+/])(?=\s*$|\s)/.exec(line.tail)?.[0] ?? '') : ''));
+    parts.push(
+      text.slice(index === 0 && text.includes(' ') ? badgeLength(line) : 0) +
+        (wraps ? (/^(?:,|-| ?[&+/])(?=\s*$|\s)/.exec(line.tail)?.[0] ?? '') : ''),
+    );
     read.letters.push(...line.letters.slice(0, text.length));
     read.rest.push(...line.sizes);
     if (end === undefined) continue;

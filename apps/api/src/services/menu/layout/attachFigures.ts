@@ -2,7 +2,7 @@ import { minBy } from '../statistics';
 import { NUMBER_AT_START } from '../text/figures';
 import { gapBetween, priceCountOf, type Figure, type Fragment } from './fragment';
 import { Rows } from './rows';
-import { leftOf, sliceRun, textOf } from './run';
+import { leftOf, rightOf, sliceRun, textOf } from './run';
 
 const ITEM_NUMBER = /^[A-Z#]? ?(\d{1,3}) ?[a-zA-Z]?([.)])?$/;
 const SAME_ROW = 0.8;
@@ -20,11 +20,8 @@ function countsAlong(number: Numbered, numbers: Rows<Numbered>): boolean {
     .around(number.y, 22 * number.height)
     .filter((other) => other !== number && Math.abs(other.x - number.x) < 2.5 * number.height);
   const inStep = column.filter((other) => (other.value - number.value) * (other.y - number.y) > 0);
-  return inStep.some((other) => Math.abs(other.value - number.value) === 1)
-    ? inStep.length >= 0.7 * column.length
-    : inStep.length >= 3 &&
-        inStep.length === column.length &&
-        inStep.some((other) => Math.abs(other.value - number.value) <= 10);
+  const within = (step: number): boolean => inStep.some((other) => Math.abs(other.value - number.value) <= step);
+  return within(1) ? inStep.length >= 0.5 * column.length : within(10) && inStep.length >= Math.max(3, column.length);
 }
 
 function sharesRow(fragment: Fragment, figure: Figure): boolean {
@@ -64,14 +61,13 @@ function findFragmentOver(figure: Figure, rows: Rows<Fragment>, reach: number): 
   return over.findLast((fragment) => fragment.left < figure.right && fragment.right > figure.left);
 }
 
-/** The words of the nearest row above that stand right over a figure. */
-function findTitle(figure: Figure, rows: Rows<Fragment>): string | undefined {
+/** Notes the word that stands right over a figure, in the nearest row of words above it. */
+function noteTitle(figure: Figure, owner: Fragment, rows: Rows<Fragment>): void {
   const over = findFragmentOver(figure, rows, 60);
-  if (!over || priceCountOf(over) || over.left < figure.left - 40 * figure.height) return undefined;
+  if (!over || priceCountOf(over) || over.left < owner.left + 2 * owner.height) return;
   const words = [...over.text.matchAll(/\S+/g)].map((word) => sliceRun(over, word.index, word.index + word[0].length));
-  const centre = (figure.left + figure.right) / 2;
-  const word = minBy(words, ({ letters }) => Math.abs((letters[0].x + letters[letters.length - 1].x) / 2 - centre));
-  return word && textOf(word.letters);
+  const word = minBy(words, (run) => Math.abs(leftOf(run) + rightOf(run) - figure.left - figure.right))!;
+  Object.assign(figure, { title: textOf(word.letters), titleRow: over });
 }
 
 function takeLeadingNumber(fragment: Fragment): void {
@@ -134,5 +130,5 @@ export function attachFigures(fragments: readonly Fragment[], figures: readonly 
       if (over && gapBetween(over, figure) < 5) over.figuresBelow.push(figure);
     }
   }
-  for (const figure of fragments.flatMap((fragment) => fragment.figuresBeside)) figure.title = findTitle(figure, rows);
+  for (const fragment of fragments) for (const figure of fragment.figuresBeside) noteTitle(figure, fragment, rows);
 }

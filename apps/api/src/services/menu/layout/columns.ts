@@ -1,11 +1,13 @@
 import { median } from '../statistics';
 import { endsInPrice, findPriceBreaks } from '../text/figures';
 import { Rows } from './rows';
-import { HAN_OR_KANA, leftOf, rightOf, sliceRun, spaceBetween, textOf, type Run } from './run';
+import { HAN_OR_KANA, leftOf, rightOf, sliceRun, spaceBetween, textOf, type Letter, type Run } from './run';
 
 /** Gaps between letters, in letter heights, that end a run: anywhere, and where other rows start at the same place. */
 const WIDE_GAP = 2.1;
 const GUTTER_GAP = 0.75;
+/** A gap below this means that both runs read the same letters. */
+const OVERLAP = -0.5;
 const LETTER = /\p{L}/u;
 
 /** Whether a column starts at `x`: nearby rows begin there, and none runs across it. */
@@ -40,9 +42,19 @@ function continues(run: Run, next: Run, rows: Rows<Run>): boolean {
   const gap = (leftOf(next) - rightOf(run)) / height;
   const spacedHan =
     HAN_OR_KANA.test(text) && HAN_OR_KANA.test(nextText) && Math.min(text.length, nextText.length) === 1;
-  if (gap < -0.8 || gap > (spacedHan ? 1.7 : 1.1) || Math.abs(run.y - next.y) > 0.4 * height) return false;
+  if (gap < -3 || gap > (spacedHan ? 1.7 : 1.1) || Math.abs(run.y - next.y) > 0.4 * height) return false;
+  if (gap < OVERLAP) return rightOf(next) > rightOf(run) + height && Math.max(run.height, next.height) < 1.2 * height;
   if (!LETTER.test(text) || !LETTER.test(nextText[0]) || endsInPrice(text)) return false;
   return Math.max(run.height, next.height) < 1.4 * height && (spacedHan || !startsColumn(rows, next, leftOf(next)));
+}
+
+/** Where two runs overlap, each keeps the letters further from its own edge, which it saw whole. */
+function append(run: Run, next: Run): Letter[] {
+  const last = run.letters[run.letters.length - 1];
+  if (leftOf(next) - rightOf(run) >= OVERLAP * run.height)
+    return [...run.letters, spaceBetween(last, next.letters[0]), ...next.letters];
+  const kept = run.letters.filter((letter, at) => at === 0 || letter.x < (last.x + next.letters[0].x) / 2);
+  return [...kept, ...next.letters.filter((letter) => letter.x > kept[kept.length - 1].x + run.height / 4)];
 }
 
 /** The detector joins columns that touch and parts words that are widely set. This gives one run for each column of each row. */
@@ -54,8 +66,8 @@ export function separateColumns(lines: readonly Run[]): Run[] {
       .around(line.y, line.height)
       .flatMap((other) => joined.get(other) ?? [])
       .find((run) => continues(run, line, rows));
-    before?.letters.push(spaceBetween(before.letters[before.letters.length - 1], line.letters[0]), ...line.letters);
-    if (!before) joined.set(line, { ...line, letters: [...line.letters] });
+    if (before) before.letters = append(before, line);
+    else joined.set(line, { ...line });
   }
   return [...joined.values()].flatMap((run) => split(run, rows));
 }

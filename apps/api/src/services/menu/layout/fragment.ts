@@ -14,6 +14,7 @@ export interface Figure {
   codes: string[];
   /** The word over its column in a grid: "Large", "Shrimp", "Cal". */
   title?: string;
+  titleRow?: Fragment;
 }
 
 /** One row of one column: its words, with what was trimmed off them and what lies around. */

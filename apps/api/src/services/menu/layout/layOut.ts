@@ -1,5 +1,6 @@
 import type { PageText } from '../../ocr/types';
 import { readLegendLine, readLegendList, type Legend } from '../text/marks';
+import { dropSpecks } from '../text/specks';
 import { settleSpelling } from '../text/spelling';
 import { attachFigures } from './attachFigures';
 import { separateColumns } from './columns';
@@ -16,7 +17,7 @@ export interface PageRuns {
 }
 
 export function readRuns(page: PageText): PageRuns {
-  const runs = settleSpelling(separateColumns(straighten(page)));
+  const runs = settleSpelling(separateColumns(dropSpecks(straighten(page))));
   const texts = runs.map((run) => textOf(run.letters));
   const listed = readLegendList(texts);
   const entries = texts.map((text) => (listed.has(text) ? [listed.get(text)!] : readLegendLine(text)));

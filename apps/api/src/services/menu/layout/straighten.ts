@@ -6,6 +6,7 @@ const MIN_CONFIDENCE = 0.45;
 /** Radians from the page's direction past which a line is a sticker or belongs to something else on the table. */
 const MAX_STRAY_ANGLE = 0.35;
 const PLAIN_FORMS: Record<string, string> = {
+  '∈': '€',
   '、': ',',
   '。': '.',
   '’': "'",

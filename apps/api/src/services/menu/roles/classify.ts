@@ -2,6 +2,7 @@ import type { Fragment } from '../layout/fragment';
 import type { Rows } from '../layout/rows';
 import { minBy } from '../statistics';
 import { passInputs, ROLES, type Beliefs, type Role } from './context';
+import { correctRoles } from './corrections';
 import { profilePage } from './features';
 import stored from './lineModel.generated.json';
 import { nameEndFinder } from './nameEnd';
@@ -26,6 +27,7 @@ export function classify(rows: Rows<Fragment>): PageRoles {
   const roleOf = new Map(
     profiles.map(({ fragment }, index) => [fragment, ROLES[beliefs[index].indexOf(Math.max(...beliefs[index]))]]),
   );
+  correctRoles(roleOf);
   const findEnds = nameEndFinder(roleOf);
   return {
     roleOf,

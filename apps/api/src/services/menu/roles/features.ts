@@ -83,7 +83,7 @@ function wordFeatures(fragment: Fragment, look: Look): number[] {
   ]);
 }
 
-const PAIR_WIDTH = 9;
+const PAIR_WIDTH = 10;
 
 /** How two stacked fragments sit: spacing, alignment, and whether the lower one's first word had to wrap. */
 function pairFeatures(upper: Fragment, lower: Fragment, usualGap: number): number[] {
@@ -104,6 +104,7 @@ function pairFeatures(upper: Fragment, lower: Fragment, usualGap: number): numbe
     squash(Math.abs(lower.outerLeft + lower.outerRight - upper.outerLeft - upper.outerRight), 3 * height),
     squash(Math.log((lower.right - lower.left) / (upper.right - upper.left)), 1),
     squash(columnWidth - (upper.right - upper.left) - firstWord, 5 * height),
+    squash(Math.max(...column.map((row) => row.outerRight)) - upper.right - firstWord, 8 * height),
   ];
 }
 

@@ -1,4 +1,4 @@
-/** A fully connected layer. `weights` holds, for each input in turn, its weight to every output. */
+/** A fully connected layer. `weights` holds, for each output in turn, the weight of every input. */
 export interface Layer {
   weights: Float32Array;
   biases: Float32Array;
@@ -24,17 +24,24 @@ function softmax(scores: Float32Array): Float32Array {
   return powers.map((power) => power / total);
 }
 
+function dot(values: Float32Array, weights: Float32Array, start: number): number {
+  // Separate sums let the processor overlap the additions.
+  let [a, b, c, d, at] = [0, 0, 0, 0, 0];
+  for (; at + 3 < values.length; at += 4) {
+    a += values[at] * weights[start + at];
+    b += values[at + 1] * weights[start + at + 1];
+    c += values[at + 2] * weights[start + at + 2];
+    d += values[at + 3] * weights[start + at + 3];
+  }
+  for (; at < values.length; at++) a += values[at] * weights[start + at];
+  return a + b + c + d;
+}
+
 /** The input, then each layer's output: ReLU inside, class probabilities last. */
 export function activations(network: Network, input: Float32Array): Float32Array[] {
   const outputs = [input];
   for (const [depth, { weights, biases }] of network.entries()) {
-    const values = outputs[depth];
-    const output = biases.slice();
-    const width = output.length;
-    for (let from = 0; from < values.length; from++) {
-      const value = values[from];
-      if (value !== 0) for (let to = 0, at = from * width; to < width; to++) output[to] += value * weights[at + to];
-    }
+    const output = biases.map((bias, to) => bias + dot(outputs[depth], weights, to * outputs[depth].length));
     outputs.push(depth === network.length - 1 ? softmax(output) : output.map((value) => Math.max(0, value)));
   }
   return outputs;

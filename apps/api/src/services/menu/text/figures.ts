@@ -14,8 +14,11 @@ export const PRICE_AT_END = new RegExp(String.raw`(?:(?<![\d])${SURE_PRICE}|(?<!
 /** A bare number. It is a price, except in the South Indian names "Chicken 65" and "Gobi 65". */
 export const NUMBER_AT_END =
   /(?!(?<=(?:[Cc]hicken|CHICKEN|[Gg]obi|GOBI|[Pp]aneer|PANEER) ?)65$|(?<=6)5$)(?:(?<![\d#A-Z])|(?<=[A-Z]{3}))(?:(?<!\p{L})[Sf])?\d[\dOo]{0,4}(?:[.,]\d)?$/u;
-export const SIZE_AT_END = new RegExp(String.raw`(?:\( ?(?:${QUANTITY}|\d{1,2}) ?\)|(?<![\d.,])${QUANTITY})$`, 'iu');
-export const ANY_PRICE = new RegExp(SURE_PRICE, 'u');
+export const SIZE_AT_END = new RegExp(
+  String.raw`(?:(?:(?<= )[SMLG] ?)?\( ?(?:${QUANTITY}|\d{1,2}) ?\)|(?<![\d.,])${QUANTITY})$`,
+  'iu',
+);
+export const ANY_PRICE = new RegExp(String.raw`${SURE_PRICE}|(?<=\) ?)S\d{2,4}`, 'u');
 
 /** "12.", "C15.", "#4", "26A)", "No. 3": an item's number beyond doubt. */
 export const LABEL_AT_START =
@@ -27,7 +30,7 @@ export const NUMBER_AT_START = new RegExp(
 );
 
 const ROW_END = [
-  String.raw`(?<!\d)${SURE_PRICE}(?:(?<=^\S+),)?`,
+  String.raw`(?<!\d)${SURE_PRICE}(?:(?<=^.{0,9}),)?`,
   String.raw`(?<=\p{L}.*)(?<!\p{L})M ?\.? ?[Pp]\b`,
   String.raw`[·.] ?\d[\dOo]{1,3}(?= ?·)`,
   String.raw`(?<=\p{L}.*)\d ?(?:Cal|kcal)\.?(?= [\p{Lu}\d])`,

@@ -17,7 +17,8 @@ export interface Trimmed {
 const BULLET = /^(?:[^\p{L}\p{N}("'$£€¥#+½¼¾]|(?:NEW!|New!|NUEVO|NOUVEAU|NEU!?) )+/u;
 const FILLER_AT_END = /(?:[^\p{L}\p{N})"%*†‡^!?$£€¥₹-]|(?<![\d][/.,])-|(?<!\(.*)\))+$/u;
 const SIZE_LETTER = /(?<=\d ?)[RSML]$/;
-const BADGE_AT_END = /(?<=\p{L}.* )\(?(?:NEW|New)!?\)?$/u;
+/** A badge, a row of round icons read as letters, or the Chinese for "apiece". */
+const BADGE_AT_END = /(?<=\p{L}.* )\(?(?:NEW|New)!?\)?$|(?<=[ )])0*[Oo][Oo0]*$|(?<=\p{Script=Han}{3})[顆颗個个]$/u;
 /** Patterns look only this far back from the end of a line, which bounds their cost. */
 const TAIL = 60;
 
