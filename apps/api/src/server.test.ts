@@ -8,6 +8,7 @@ import { menuResultSchema } from '@menu-calories/core';
 import Sqlite from 'better-sqlite3';
 import sharp from 'sharp';
 import { createClient } from './testing/apiClient';
+import { makeTempDir, removeDir } from './testing/databases';
 import { renderBlankWall, renderSampleMenu } from './testing/renderMenu';
 import { LOCAL_MODELS, renderSmallMenu, SMALL_MENU_DISHES } from './testing/smallMenu';
 import { until } from './testing/startApp';
@@ -15,11 +16,16 @@ import { startServer, type TestServer } from './testing/startServer';
 
 let server: TestServer;
 let menu: Buffer;
+let cache: string;
 before(async () => {
-  // This MODEL_DIR has no meal model.
-  [server, menu] = await Promise.all([startServer({ ...LOCAL_MODELS, MEAL_PHOTOS: 'on' }), renderSmallMenu()]);
+  // Neither this MODEL_DIR nor this cache has the meal model.
+  cache = await makeTempDir();
+  [server, menu] = await Promise.all([
+    startServer({ ...LOCAL_MODELS, XDG_CACHE_HOME: cache, MEAL_PHOTOS: 'on' }),
+    renderSmallMenu(),
+  ]);
 });
-after(() => server.stop());
+after(() => Promise.all([server.stop(), removeDir(cache)]));
 
 const dishesOf = ({ body }) => menuResultSchema.parse(JSON.parse(body.resultJson)).dishes;
 const namesOf = (answer) => dishesOf(answer).map(({ name }) => name);

@@ -128,7 +128,10 @@ test('scan shows one Top 3 for a menu’s pages, without excluded dishes and wit
 
 test('without their models, scan and meal say where to put them', async () => {
   for (const command of ['scan', 'meal']) {
-    const { stdout, stderr, code } = await run([command, '--json', path('menu.jpg')], '', { MODEL_DIR: folder });
+    const { stdout, stderr, code } = await run([command, '--json', path('menu.jpg')], '', {
+      MODEL_DIR: folder,
+      XDG_CACHE_HOME: folder,
+    });
     assert.deepEqual([code, stdout], [1, '']);
     assert.match(stderr, /MODEL_DIR/);
   }
