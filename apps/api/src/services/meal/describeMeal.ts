@@ -25,7 +25,9 @@ export function describeMeal(recognition: Recognition, exclusions: readonly Excl
   const [best] = guesses;
   const confidence = best.probability >= LIKELY && beside.length === 0 ? 'medium' : 'low';
   const main = withDoubts(estimateSeen(best.name), guesses, glimpsed);
-  const dishes = [main, ...[...beside, ...rivals].map(estimateSeen)].map((estimate, index) =>
+  // Picking a runner-up settles what the main food is, but not what lies around it.
+  const runnersUp = rivals.map((name) => withDoubts(estimateSeen(name), [], glimpsed));
+  const dishes = [main, ...beside.map(estimateSeen), ...runnersUp].map((estimate, index) =>
     toDish(estimate, `food-${index + 1}`, confidence, exclusions),
   );
   const items = dishes.slice(0, 1 + beside.length);
@@ -57,8 +59,8 @@ function withDoubts(estimate: DishEstimate, guesses: readonly Guess[], glimpsed:
     const holders = others.filter(({ food }) => mayHold(food, key));
     const likelihood = holders.reduce((sum, { probability }) => sum + probability, 0);
     const neighbour = nearby.find((food) => mayHold(food, key));
-    if (likelihood >= WORTH_A_WARNING) doubted.tagReasons[key] = `it also looks like: ${holders[0].food.name}`;
-    else if (neighbour) doubted.tagReasons[key] = `part of it looks like: ${neighbour.name}`;
+    if (likelihood >= WORTH_A_WARNING) doubted.tagReasons[key] = `it also looks like “${holders[0].food.name}”`;
+    else if (neighbour) doubted.tagReasons[key] = `part of it looks like “${neighbour.name}”`;
     else continue;
     doubted.possibleTags.push(key);
   }

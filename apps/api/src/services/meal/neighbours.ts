@@ -1,3 +1,4 @@
+import type { PlatePart } from '@menu-calories/core';
 import { estimateSeen } from '@menu-calories/food';
 import { logit } from './vectors';
 import type { Sight } from './vocabulary';
@@ -19,41 +20,57 @@ const APART = 7;
 /** Windows overlap, so a food that is really there shows in more than one. */
 const MIN_WINDOWS = 2;
 const MAX_BESIDE = 3;
+/** A food that trails a counted one by less than this in its window may be what is really there. */
+const LOOK_ALIKE = 2;
 
-/** Looks in each window of the picture for a simple food that is not the main one. */
-export function findNeighbours(windows: Float32Array[], main: Sight, foods: readonly Sight[]): Neighbours {
-  const common = foods.filter(({ kind }) => kind !== 'rare');
-  const scores = new Map([main, ...common].map((sight) => [sight, windows.map((view) => logit(view, sight.vector))]));
-  const scoreAt = (sight: Sight, window: number): number => scores.get(sight)![window];
-  const bestAt = (sights: Sight[], window: number): Sight =>
-    sights.reduce((a, b) => (scoreAt(b, window) > scoreAt(a, window) ? b : a));
-  const standsOut = (sight: Sight, from: Sight): boolean =>
-    windows.some((_, at) => scoreAt(sight, at) >= GLIMPSED && scoreAt(sight, at) - scoreAt(from, at) >= APART);
-
-  const plateFoods = common.filter(({ kind }) => kind === 'plateFood');
-  const sightings = windows
-    .flatMap((_, window) => {
-      const sight = bestAt(plateFoods, window);
-      const score = scoreAt(sight, window);
-      const wins = score >= GLIMPSED && score >= scoreAt(bestAt(common, window), window) - TIE;
-      return wins && sight !== main ? { sight, score } : [];
-    })
-    .sort((a, b) => b.score - a.score);
-
-  const found = [main];
-  for (const { sight, score } of sightings) {
-    if (score < SEEN || found.length > MAX_BESIDE) break;
-    if (sightings.filter((other) => other.sight === sight).length < MIN_WINDOWS) continue;
-    // Two foods each have a place of their own. Two names for one food rise and fall together.
-    const isApart = (other: Sight): boolean => standsOut(sight, other) && standsOut(other, sight);
-    if (found.every((other) => isApart(other) && !isPartOf(sight, other))) found.push(sight);
-  }
-  const unsure = sightings.flatMap(({ sight }) => (found.includes(sight) ? [] : sight.name));
-  return { beside: found.slice(1).map(({ name }) => name), glimpsed: [...new Set(unsure)] };
+interface Sighting {
+  sight: Sight;
+  score: number;
 }
 
-/** The egg of a full breakfast is already counted in its recipe. */
+/** Looks in each window of the picture for a simple food that is not the main one. */
+export function findNeighbours(views: Float32Array[], main: Sight, foods: readonly Sight[]): Neighbours {
+  const candidates = foods.filter((sight) => sight.kind !== 'rare' || sight === main);
+  const windows = views.map((view) =>
+    candidates.map((sight) => ({ sight, score: logit(view, sight.vector) })).sort(byScore),
+  );
+  const sightings = windows
+    .flatMap((window) => {
+      const simple = window.find(({ sight }) => sight.kind === 'plateFood');
+      return simple && simple.score >= Math.max(GLIMPSED, window[0].score - TIE) ? { ...simple, window } : [];
+    })
+    .sort(byScore);
+
+  const found = [main];
+  const glimpsed: Sighting[] = [...sightings, ...windows.map(([best]) => best).filter(({ score }) => score >= SEEN)];
+  for (const { sight, score, window } of sightings) {
+    if (score < SEEN || found.length > MAX_BESIDE) break;
+    if (sightings.filter((other) => other.sight === sight).length < MIN_WINDOWS) continue;
+    if (found.some((other) => !areApart(sight, other, windows) || isPartOf(sight, other))) continue;
+    found.push(sight);
+    glimpsed.push(...window.filter((other) => other.score >= score - LOOK_ALIKE));
+  }
+  return {
+    beside: found.slice(1).map(({ name }) => name),
+    glimpsed: [...new Set(glimpsed.flatMap(({ sight }) => (found.includes(sight) ? [] : sight.name)))],
+  };
+}
+
+function byScore(a: Sighting, b: Sighting): number {
+  return b.score - a.score;
+}
+
+/** Two foods each have a place of their own, while two names for one food rise and fall together. */
+function areApart(a: Sight, b: Sight, windows: Sighting[][]): boolean {
+  const scoreOf = (wanted: Sight, window: Sighting[]): number => window.find(({ sight }) => sight === wanted)!.score;
+  const hasPlace = (sight: Sight, other: Sight): boolean =>
+    windows.some((window) => scoreOf(sight, window) >= Math.max(GLIMPSED, scoreOf(other, window) + APART));
+  return hasPlace(a, b) && hasPlace(b, a);
+}
+
+/** The fried egg on a bibimbap is already counted as the egg of its recipe. */
 function isPartOf(food: Sight, dish: Sight): boolean {
-  const [{ ingredientId }] = estimateSeen(food.name).plate.toSorted((a, b) => b.grams - a.grams);
-  return estimateSeen(dish.name).plate.some((part) => part.ingredientId === ingredientId);
+  const nounOf = ({ name }: PlatePart): string | undefined => name.split(' ').at(-1);
+  const [bulk] = estimateSeen(food.name).plate.toSorted((a, b) => b.grams - a.grams);
+  return estimateSeen(dish.name).plate.some((part) => nounOf(part) === nounOf(bulk));
 }

@@ -23,7 +23,7 @@ const FOOD_LEAD_OVER_MENUS = 2.5;
 /** Prompts this alike name the same sight. */
 const SAME_SIGHT = 0.88;
 const GUESS_COUNT = 24;
-const RIVAL_COUNT = 5;
+const RIVAL_COUNT = 4;
 
 /** Names the food in a picture, from the embeddings of its `VIEWS`. Nothing means that it shows no meal. */
 export function recognise([whole, ...windows]: Float32Array[], vocabulary: Vocabulary): Recognition | undefined {

@@ -7,8 +7,8 @@ export const PLATE_FOODS = list(`
   Asparagus, Broccoli, Cauliflower, Brussels sprouts, Carrots, Cucumber, Tomato, Cherry tomatoes, Bell pepper, Zucchini
   Mushrooms, Green beans, Peas, Sweetcorn, Corn on the cob, Spinach, Mixed greens, Side salad, Coleslaw
   Roasted vegetables, French fries, Sweet potato fries, Roast potatoes, Mashed potatoes, Baked potato, Hash browns
-  Sweet potato, Onion rings, White rice, Brown rice, Quinoa, Plain noodles, Baked beans, Black beans, Refried beans
-  Bread, Toast, Bread roll, Bagel, Naan, Pita, Tortillas, Garlic bread, Oatmeal
+  Sweet potato, White rice, Brown rice, Quinoa, Plain noodles, Baked beans, Black beans, Refried beans
+  Bread, Toast, Bread roll, Bagel, Naan, Pita, Garlic bread, Oatmeal
   Scrambled eggs, Fried egg, Boiled egg, Bacon, Sausages, Ham, Chicken breast, Grilled salmon, Steak, Tofu, Cheese
 `);
 
@@ -25,7 +25,7 @@ export const EVERYDAY_FOODS = list(`
   Macaroni and cheese, Poutine, Nachos, Deviled eggs, Chicken pot pie, Stuffed peppers, Cabbage rolls, Sausage roll
   Omelette, Frittata, Eggs Benedict, Pancakes, Waffles, French toast, Breakfast burrito, Breakfast sandwich, Quiche
   Avocado toast, Full English breakfast, Huevos rancheros, Shakshuka, Yogurt parfait, Açaí bowl
-  Granola, Breakfast cereal, Plain yogurt, Egg, Poached eggs
+  Onion rings, Tortillas, Pizza slice, Granola, Breakfast cereal, Plain yogurt, Egg, Poached eggs
   Pizza, Pepperoni pizza, Margherita pizza, Calzone, Pasta, Spaghetti, Spaghetti bolognese, Spaghetti carbonara
   Spaghetti and meatballs, Pasta with tomato sauce, Pasta al pesto, Fettuccine Alfredo, Chicken Alfredo, Seafood pasta
   Lasagna, Ravioli, Tortellini, Gnocchi, Risotto, Bruschetta, Arancini, Chicken parmesan, Eggplant parmesan
