@@ -29,9 +29,10 @@ export interface DecodeOptions {
   resize?: { width: number; height: number; fit: 'fill' | 'cover' };
 }
 
-// libvips would keep recent images in memory, and parse formats such as SVG and TIFF that uploads have no use for.
+// libvips would otherwise keep recent uploads in memory.
 sharp.cache(false);
 
+/** JPEG, PNG and WebP. libvips could parse many more, such as SVG, which uploads have no use for. */
 const SIGNATURES = [/^ffd8ff/, /^89504e470d0a1a0a/, /^52494646.{8}57454250/];
 
 function unreadable(cause?: unknown): never {

@@ -1,5 +1,6 @@
 import type { TaskRequest, TaskTable } from './protocol';
 import type { Tasks } from './tasks';
+import { turnTelemetryOff } from './telemetry';
 import { Thread } from './thread';
 
 export interface RunOptions {
@@ -57,12 +58,18 @@ export function startWorkerPool<Table extends TaskTable = Tasks>({
 }: PoolOptions): WorkerPool<Table> {
   if (!Number.isInteger(threads) || threads < 1)
     throw new RangeError(`A pool needs 1 or more threads, not ${threads}.`);
-  // onnxruntime reads this from the real environment, which only the main thread can change.
-  process.env.ORT_DISABLE_TELEMETRY = '1';
+  turnTelemetryOff();
 
   const seats: Seat[] = Array.from({ length: threads }, () => ({ thread: new Thread(entry), busy: false }));
   const queue = new Set<Job>();
+  const retiring = new Set<Promise<void>>();
   let closed = false;
+
+  /** Does not wait for the thread, which may be stuck in native code. */
+  function retire(thread: Thread): void {
+    const stopped = thread.stop().finally(() => retiring.delete(stopped));
+    retiring.add(stopped);
+  }
 
   function nextJob(seat: Seat): Job | undefined {
     for (const job of queue) if ((job.seat ?? seat) === seat) return job;
@@ -79,7 +86,7 @@ export function startWorkerPool<Table extends TaskTable = Tasks>({
         job.resolve(await seat.thread.run({ name: job.name, input: job.input }, job.timeoutMs));
       } catch (error) {
         job.reject(error);
-        if (seat.thread.lost) void seat.thread.stop();
+        if (seat.thread.lost) retire(seat.thread);
       }
     }
     seat.busy = false;
@@ -115,7 +122,8 @@ export function startWorkerPool<Table extends TaskTable = Tasks>({
       closed = true;
       for (const job of queue) job.reject(new Error('The worker pool is closed.'));
       queue.clear();
-      await Promise.all(seats.map((seat) => seat.thread.stop()));
+      for (const { thread } of seats) retire(thread);
+      await Promise.all(retiring);
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { InferenceSession, Tensor } from 'onnxruntime-node';
 import { nativeCall } from './nativeCall';
+import { turnTelemetryOff } from './telemetry';
 
 export interface Model {
   /** Feeds the model's only input, and returns its outputs in order. */
@@ -8,6 +9,7 @@ export interface Model {
 
 /** Opens an ONNX model on the calling thread alone: the pool supplies the parallelism. */
 export function openModel(source: Uint8Array | string, options: InferenceSession.SessionOptions = {}): Promise<Model> {
+  turnTelemetryOff();
   return nativeCall(async () => {
     const { InferenceSession, Tensor } = await import('onnxruntime-node');
     const settings = { intraOpNumThreads: 1, interOpNumThreads: 1, logSeverityLevel: 3, ...options } as const;

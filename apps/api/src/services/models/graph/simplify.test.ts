@@ -9,8 +9,6 @@ import { Graph, makeNode } from './graph';
 import { quantise } from './quantise';
 import { simplify } from './simplify';
 
-process.env.ORT_DISABLE_TELEMETRY = '1';
-
 const wave = (length, phase = 0) => Float32Array.from({ length }, (_, index) => Math.sin(index * index + phase));
 
 /** The greatest difference between two models' results, as a share of the greatest result. */
