@@ -3,7 +3,7 @@
 /** Median errors against the published figures of chain restaurants that calibration did not see. */
 export const ESTIMATE_ACCURACY = {
   kcalErrorPercent: 29,
-  proteinErrorPercent: 29,
+  proteinErrorPercent: 30,
   rangeCoveragePercent: 59,
   mediumConfidenceErrorPercent: 29,
   lowConfidenceErrorPercent: 33,

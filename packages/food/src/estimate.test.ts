@@ -57,6 +57,15 @@ describe('building the plate', () => {
     }
   });
 
+  test('a vegetable cooked like meat takes its place', () => {
+    for (const name of ['Cauliflower shawarma', 'Coliflor al churrasco'])
+      assert.ok(midpoint(estimateDish({ name }), 'protein') < 25);
+  });
+
+  test('a plain meat gets rice where the cooking is East Asian', () => {
+    assert.ok(plateOf('Minted chicken', { description: 'wok tossed with soy sauce' }).rice);
+  });
+
   test('slips, lost spaces and capitals give the same plate', () => {
     for (const name of ['CHICKEN TIKKA MASALA', 'Chlcken Tikka MasaIa', 'ChickenTikkaMasala']) {
       assert.deepEqual(plateOf(name), plateOf('Chicken tikka masala'));
@@ -121,6 +130,13 @@ describe('course', () => {
   );
   expectCourse(['dessert'], [['Coffee cake'], ['Green tea ice cream'], ['Nonna’s secret', 'Dolci']]);
   expectCourse(['side'], [['Fries'], ['Broccoli', 'Sides']]);
+
+  test('a meal under a drinks heading is still a meal', () => {
+    assert.equal(
+      estimateDish({ name: 'The Tavern', description: 'two eggs, toast, potatoes', section: 'Beverages' }).course,
+      'main',
+    );
+  });
 
   test('the layout can settle it', () =>
     assert.equal(estimateDish({ name: 'Chicken', course: 'extra' }).course, 'extra'));

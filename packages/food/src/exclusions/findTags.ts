@@ -1,7 +1,7 @@
 import { foodOf, namesCentrepiece } from '../plate/head';
 import { isCentrepiece } from '../plate/kinds';
 import { isListSeparator, type Mention } from '../text/mentions';
-import { isDescribed } from './detail';
+import { isDescribed } from '../text/detail';
 import type { DietClaims } from './diets';
 import { toTags, type Evidence, type Tags } from './evidence';
 import { isLongShot, knownEvidence, type Understanding } from './knownDishes';

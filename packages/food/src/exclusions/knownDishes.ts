@@ -16,7 +16,7 @@ import {
   type Mention,
 } from '../text/mentions';
 import type { FamilyId } from '../words/families';
-import { foodsIn, isDescribed, isEastAsian } from './detail';
+import { foodsIn, isDescribed, isEastAsian } from '../text/detail';
 import { possibleEvidence, recipeEvidence, type Evidence } from './evidence';
 
 export interface Understanding {

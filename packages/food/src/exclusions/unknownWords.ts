@@ -3,7 +3,7 @@ import { isNameless } from '../plate/identify';
 import { isFoodMention, isForeign, isShakyGuess, isUnknown, present, type Mention } from '../text/mentions';
 import { namesFood } from '../text/phrases';
 import { FAMILIES } from '../words/families';
-import { foodsIn, isDescribed, isEastAsian, isIncomplete } from './detail';
+import { foodsIn, isDescribed, isEastAsian, isIncomplete } from '../text/detail';
 import type { Evidence } from './evidence';
 import type { Understanding } from './knownDishes';
 

@@ -9,13 +9,22 @@ import {
   type ItemReading,
   type Mention,
 } from '../text/mentions';
+import { isDescribed, isEastAsian } from '../text/detail';
 import { FAMILIES } from '../words/families';
 import { foodOf, namesCentrepiece, toHead } from './head';
 import type { Identity } from './identify';
 import { isCentrepiece, kindOf } from './kinds';
+import { isStarch, itemsOf } from './plate';
 import { PlateBuilder, type Composition } from './plateBuilder';
 
 const MAX_ADDITIONS = 24;
+const MEATY_VEGETABLES = new Set<string | undefined>([
+  'cauliflower',
+  'jackfruit',
+  'eggplant',
+  'oysterMushroom',
+  'celeriac',
+]);
 /** A text that lists this many foods and no meat has no meat. */
 const FULL_LIST = 3;
 
@@ -69,19 +78,52 @@ function add(plate: PlateBuilder, mention: Mention, identity: Identity): void {
   }
 }
 
+/** There is no piece of meat in a "veal reduction", nor in the label of "Meats: add chicken". */
+function onlyFlavours(mention: Mention): boolean {
+  const next = mention.field.mentions[mention.at + 1];
+  return (
+    namesCentrepiece(mention) && /^(?:reduction|jus|sauce|broth|stock|fat|glaze|powder|:)$/.test(next?.words ?? '')
+  );
+}
+
+/** A vegetable that is cooked as the dish's meat would be: "cauliflower shawarma", "coliflor al churrasco". */
+function replacesMeat(mention: Mention, head: Mention): boolean {
+  const { field, at, term } = mention;
+  if (
+    namesCentrepiece(head) ||
+    proteinsWithin(head).length > 0 ||
+    field !== head.field ||
+    field.kind !== 'name' ||
+    foodOf(mention)?.role !== 'vegetable'
+  )
+    return false;
+  if (at + 1 === head.at) return MEATY_VEGETABLES.has(term.foodId);
+  return at + 2 === head.at && /^(?:al|alla|a la)$/.test(field.mentions[at + 1].words);
+}
+
+/** A piece of meat or fish has no sides of its own: it gets rice in East Asia, and none where the menu lists what it comes with. */
+function guessSides(plate: PlateBuilder, reading: ItemReading): void {
+  if (!plate.items.some(({ origin }) => origin === 'usualSide')) return;
+  const withRice = isEastAsian(reading);
+  if (withRice || isDescribed(reading)) plate.dropUsualSides();
+  if (withRice) plate.items.push(...itemsOf({ rice: 200 }, 'usualSide'));
+}
+
 /** Starts from the dish's recipe, and lets the menu's words add, swap and remove ingredients. */
-export function compose(
-  identity: Identity,
-  { name, otherName, description, section, notes }: ItemReading,
-): Composition {
+export function compose(identity: Identity, reading: ItemReading): Composition {
+  const { name, otherName, description, section, notes } = reading;
   const plate = new PlateBuilder(identity);
   const { head } = identity;
   const title = head?.mention.field === otherName ? otherName : name;
-  const mentions = [...present(title), ...present(description), ...accompanying([section, ...notes])]
+  const mentions = [
+    ...present(title),
+    ...present(description),
+    ...accompanying([section, ...notes]).filter((mention) => !namesCentrepiece(mention)),
+  ]
     .filter(
       (mention) => isFoodMention(mention) && mention.choice !== 'other' && !mention.hedged && !isShakyGuess(mention),
     )
-    .filter((mention) => mention !== head?.mention && !head?.used.includes(mention))
+    .filter((mention) => mention !== head?.mention && !head?.used.includes(mention) && !onlyFlavours(mention))
     .slice(0, MAX_ADDITIONS);
   if (head) {
     const named = [head, ...head.used].flatMap((found) => foodOf(found) ?? []);
@@ -96,6 +138,8 @@ export function compose(
   if (inHeading.length > 0 && inHeading.every(namesCentrepiece) && !section.mentions.some(isListSeparator)) {
     takeFromName(plate, [foodOf(inHeading[0])!], inHeading[0]);
   }
+  const meatless = head && mentions.find((mention) => replacesMeat(mention, head.mention));
+  if (meatless && !present(description).some(namesCentrepiece)) plate.replaceMeat(meatless);
   if (!head) plate.dropPlainBase();
   // A name that we cannot read may itself be the meat.
   plate.fillVacancy(mentions, mentions.length >= FULL_LIST && !title.mentions.some(isForeign));
@@ -103,6 +147,10 @@ export function compose(
   for (const mention of [...title.mentions, ...description.mentions]) {
     if (mention.absent === 'negated' || mention.imitation) plate.remove(mention);
   }
-  if (plate.items.some(({ origin, food }) => origin === 'side' && food.role !== 'sauce')) plate.dropUsualSides();
+  // Vegetables that the menu names replace the usual ones, but not the rice or potatoes.
+  const sides = plate.items.filter(({ origin }) => origin === 'side');
+  if (sides.some(isStarch)) plate.dropUsualSides();
+  else if (sides.some(({ food }) => food.role === 'vegetable')) plate.dropUsualSides((item) => !isStarch(item));
+  if (identity.basis === 'ingredient' || identity.family === 'steak') guessSides(plate, reading);
   return plate;
 }

@@ -115,7 +115,9 @@ function score(contest: Contest): number {
     rank = Math.min(rank, RANK.plainWordForDish);
   if (course === 'side' && isLinkedBy('and', contest)) rank = Math.min(rank, RANK.sideAfterAnd);
   if (isShakyGuess(mention)) rank -= PENALTY.guessed;
-  if (earlier.length > 0 && mention.zone !== 'head') {
+  // "Tofu in yellow curry" is a curry.
+  const takesProtein = !weak && course === 'main' && head.term.dish?.swap && earlier.every((other) => other.weak);
+  if (earlier.length > 0 && mention.zone !== 'head' && !takesProtein) {
     rank -= earlier.some((other) => other.course ?? namesCentrepiece(other))
       ? PENALTY.afterDishWith
       : PENALTY.afterWith;

@@ -32,7 +32,9 @@ function listedIn(section: Field): Head[] {
     if (head.course && (!head.weak || head.familyWord) && !section.tokens[mention.start].guessed)
       lists.at(-1)!.push(head);
   }
-  return lists.flatMap((list) => list.findLast(isCarrier) ?? list.at(-1) ?? []);
+  return lists.flatMap(
+    (list) => list.find(({ family }) => family === 'iceCream') ?? list.findLast(isCarrier) ?? list.at(-1) ?? [],
+  );
 }
 
 /** Whether an ingredient under a heading is that dish's filling or flavour, rather than an order of its own. */
@@ -41,7 +43,7 @@ function isFillingOf(heading: Head, { food, course }: Head): boolean {
   if (!food || heading.family === 'pastry') return true;
   if (heading.family === 'soup' && food.id === 'chili') return false;
   const standAlone: Role[] = ['side'];
-  if (heading.course === 'side' || heading.course === 'dessert') standAlone.push('base', 'sweet');
+  if ((heading.course === 'side' || heading.course === 'dessert') && food.grams >= 50) standAlone.push('base', 'sweet');
   if (heading.family === 'soup' && course) standAlone.push('base');
   return !standAlone.includes(food.role) || (course ?? heading.course) === 'main';
 }

@@ -1,7 +1,15 @@
 import type { Course } from '@menu-calories/core';
 import type { DishEntry } from '../schema';
 import { headingCourse } from '../text/assess';
-import { isShakyGuess, isUnknown, present, type Field, type ItemReading, type Mention } from '../text/mentions';
+import {
+  isShakyGuess,
+  isUnknown,
+  present,
+  readField,
+  type Field,
+  type ItemReading,
+  type Mention,
+} from '../text/mentions';
 import { FAMILIES, type FamilyId } from '../words/families';
 import { courseOf } from './course';
 import { entryOf, familyEntry, vegetableEntry } from './entries';
@@ -122,7 +130,20 @@ function findDish(reading: ItemReading): Found {
   return { entry: familyEntry(course ?? guess), generic: true, basis: course ? 'section' : 'nothing' };
 }
 
-export function identify(reading: ItemReading, settledCourse?: Course): Identity {
+/** A heading's reach is easily misjudged, so one for drinks or extras does not hold a meal. */
+function isMisfiled({ description, section }: ItemReading): boolean {
+  const course = headingCourse(section);
+  if (course !== 'drink' && course !== 'extra') return false;
+  const roles = description.matches.flatMap((match) => foodOf(match)?.role ?? []);
+  const starch = roles.includes('base') || roles.includes('side');
+  // Under extras, a list of foods may be a list of extras.
+  const isList = course === 'extra' && description.mentions.some(({ choice }) => choice);
+  const isPoured = description.matches.some(({ term }) => term.foodId === 'spirit' || term.foodId === 'liqueur');
+  return starch && !isList && !isPoured && (roles.includes('protein') || roles.includes('cheese'));
+}
+
+export function identify(text: ItemReading, settledCourse?: Course): Identity {
+  const reading = isMisfiled(text) ? { ...text, section: readField('section') } : text;
   const { entry, basis, generic, family, head } = findDish(reading);
   return { entry, basis, generic, family, head, course: settledCourse ?? courseOf(entry.course, head, reading) };
 }

@@ -1,9 +1,13 @@
 import type { Course } from '@menu-calories/core';
 import { isForeign, present, type ItemReading } from '../text/mentions';
 import { parseText } from '../text/phrases';
-import { foodOf, toHead, type Head } from './head';
+import { foodOf, namesCentrepiece, toHead, type Head } from './head';
 
 const JAPANESE = /sushi|maki|nori|tempura|teriyaki|eel|wasabi|tobiko|masago|rice|avocado|cucumber|ponzu|soy/;
+
+const WOK = /^(?:wok|stir fried|chinese|hunan|szechuan|sichuan|炒|爆)/;
+
+const termOf = (phrase: string) => parseText(phrase).phrases[0].term;
 
 /** Some words name one dish beside fruit and another beside meat: an apple pie, a chicken pie; a tuna roll, a bacon roll. */
 export function inContext(head: Head, { name, description, section }: ItemReading, headingCourse?: Course): Head {
@@ -19,6 +23,9 @@ export function inContext(head: Head, { name, description, section }: ItemReadin
     foods.some(({ contains }) => contains.includes('seafood'));
 
   const hasVegetable = foods.some(({ role, id }) => role === 'vegetable' && id !== 'pumpkin');
+
+  const isFromWok = others.some(({ words }) => WOK.test(words)) && !name.mentions.some(isForeign);
+  if (head.weak && namesCentrepiece(head) && isFromWok) return toHead(head.mention, termOf('stir fry'), [head.mention]);
 
   let meaning: string | undefined;
   switch (head.mention.words.replace(/s$/, '')) {
@@ -41,5 +48,5 @@ export function inContext(head: Head, { name, description, section }: ItemReadin
     case 'bun':
       if (isSweet) meaning = 'pastry';
   }
-  return meaning ? toHead(head.mention, parseText(meaning).phrases[0].term) : head;
+  return meaning ? toHead(head.mention, termOf(meaning)) : head;
 }

@@ -24,6 +24,7 @@ export function entryItems(entry: DishEntry, withSides: boolean): PlateItem[] {
 
 export const kcalOf = ({ food, grams }: Pick<PlateItem, 'food' | 'grams'>): number => (food.per100g.kcal * grams) / 100;
 export const isSide = ({ origin }: PlateItem): boolean => origin === 'side' || origin === 'usualSide';
+export const isStarch = ({ food }: PlateItem): boolean => food.role === 'base' || food.role === 'side';
 export const totalKcal = (items: readonly PlateItem[]): number => items.reduce((sum, item) => sum + kcalOf(item), 0);
 
 /** The item that gives the dish most of its protein. */

@@ -6,7 +6,7 @@ import { CENTREPIECE_GRAMS } from './entries';
 import { foodOf } from './head';
 import type { Identity } from './identify';
 import { isCentrepiece, isCoating, isMeat, kindOf } from './kinds';
-import { entryItems, isSide, itemsOf, totalKcal, type Origin, type PlateItem } from './plate';
+import { entryItems, isSide, isStarch, itemsOf, totalKcal, type Origin, type PlateItem } from './plate';
 
 export interface Composition {
   items: PlateItem[];
@@ -81,7 +81,10 @@ export class PlateBuilder implements Composition {
     if (zone === 'side' && food.role !== 'sauce') return 'side';
     const hasBase = this.items.some((item) => item.food.role === 'base' && item.origin === 'recipe');
     const fillsOut =
-      (food.role === 'base' || food.role === 'vegetable') && food.grams >= 60 && !hasBase && field.kind !== 'name';
+      (food.role === 'base' || food.role === 'vegetable') &&
+      food.grams >= 60 &&
+      !hasBase &&
+      (field.kind !== 'name' || zone === 'with');
     if (course === 'main' && family !== 'salad' && (food.role === 'side' || fillsOut)) return 'side';
     return field.kind === 'name' ? 'named' : 'described';
   }
@@ -122,23 +125,34 @@ export class PlateBuilder implements Composition {
     }
   }
 
-  addAccompaniment(dish: Pick<DishEntry, 'parts'>, mention: Mention): void {
+  addAccompaniment(dish: Pick<DishEntry, 'parts' | 'swap'>, mention: Mention): void {
     const origin = mention.field.kind === 'name' ? 'named' : 'side';
     const limit = origin === 'named' ? ACCOMPANIMENT_KCAL.name : ACCOMPANIMENT_KCAL.side;
     const scale = Math.min(1, limit / totalKcal(itemsOf(dish.parts, origin)));
-    this.items.push(...itemsOf(dish.parts, origin, scale));
+    // The red curry that a fish is served with has no chicken in it.
+    this.items.push(
+      ...itemsOf(dish.parts, origin, scale).filter(({ food }) => mention.zone === 'head' || food.id !== dish.swap),
+    );
     this.dropUsualSides();
+  }
+
+  replaceMeat(by: Mention): void {
+    const vegetable = this.items.find(({ food }) => food.id === by.term.foodId);
+    const meat = this.items.find(({ food }) => isCentrepiece(food) && isMeat(food));
+    if (!vegetable || !meat) return;
+    this.swapped = { food: meat.food, by };
+    vegetable.grams = Math.max(vegetable.grams, meat.grams);
+    this.items = this.items.filter((item) => item !== meat);
   }
 
   /** A plate that stands for a whole course gives up its rice or bread once the menu names another. */
   dropPlainBase(): void {
-    const isStarch = ({ food }: PlateItem) => food.role === 'base' || food.role === 'side';
     if (this.items.some((item) => item.stated && isStarch(item)))
       this.items = this.items.filter((item) => item.stated || !isStarch(item));
   }
 
-  dropUsualSides(): void {
-    this.items = this.items.filter((item) => item.origin !== 'usualSide');
+  dropUsualSides(goes: (item: PlateItem) => boolean = () => true): void {
+    this.items = this.items.filter((item) => item.origin !== 'usualSide' || !goes(item));
   }
 
   /** Where no meat is named, what the name does give takes its place: "vegetable korma", "egg sandwich". */

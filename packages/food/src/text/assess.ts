@@ -53,7 +53,11 @@ export function headingCourse({ phrases }: ParsedText): Course | undefined {
     if (courseUnder(term)) lists.at(-1)!.push(term);
   }
   const isCarrier = ({ family }: Term) => family && (FAMILIES[family].carrier ?? isCourse(family));
-  const courses = lists.flatMap((list) => courseUnder(list.findLast(isCarrier) ?? list.at(-1) ?? {}) ?? []);
+  const courses = lists.flatMap(
+    (list) =>
+      courseUnder(list.find(({ family }) => family === 'iceCream') ?? list.findLast(isCarrier) ?? list.at(-1) ?? {}) ??
+      [],
+  );
   return courses.find((course) => course !== 'drink' && course !== 'extra') ?? courses[0];
 }
 

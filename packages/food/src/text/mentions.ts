@@ -150,7 +150,9 @@ const roleOf = ({ term }: Mention) => term.foodId && getFood(term.foodId).role;
 function markChoices(sentence: readonly Mention[]): void {
   sentence.forEach((mention, i) => {
     if (!isOr(mention)) return;
-    const after = sentence.slice(i + 1, i + 5).find(isFoodMention);
+    const after = sentence
+      .slice(i + 1, i + 5)
+      .find((next) => isFoodMention(next) && next.clause === mention.clause && next.zone === mention.zone);
     const before = sentence.slice(Math.max(0, i - 3), i).findLast(isFoodMention);
     // Some menus list ingredients with slashes, so a slash offers a choice only between two of a kind.
     if (!after || !before || (mention.words === '/' && roleOf(before) !== roleOf(after))) return;

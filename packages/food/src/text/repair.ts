@@ -133,7 +133,13 @@ function repair(token: Token): Token[] {
   const nearest = nearestStem(stem, index);
   if (nearest) return [{ ...wordToken(nearest), guessed: true }];
   const isFood = (piece: { text: string }) => terms.get(stemOf(piece.text))?.foodId;
-  if (whole && words.some((piece) => piece.text.length >= 5 || (piece.text.length === 4 && isFood(piece))))
+  if (
+    whole &&
+    words.some(
+      (piece) =>
+        piece.text.length >= 5 || (piece.text.length === 4 && isFood(piece) && isLikelyWord(stemOf(piece.text))),
+    )
+  )
     return split();
 
   // Among unknown letters a short piece is chance, unless it starts or ends the word and names an allergen.

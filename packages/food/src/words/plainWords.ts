@@ -9,7 +9,7 @@ export const KITCHEN_WORDS = `
   sauce dressing glaze drizzle reduction puree emulsion jus broth seasoning spice rub marinade blend mix medley crust dough shell topping filling
   flavor flavour flavored garnish portion serving order scoop stack pot pan oven fire flame wood charcoal hickory mesquite applewood cedar plank
   angus wagyu kobe prime choice certified usda grass fed freerange freerun atlantic pacific alaskan norwegian scottish gulf heirloom vine sea garden
-  fry shucked barbecue barbeque bbq lump sundried squeezed peppered chop loaf slab ring ball stick chip link bone skin spread powder zest peel ripe ripened
+  reserva botella bottiglia bouteille flasche jarra fry shucked barbecue barbeque bbq lump sundried squeezed peppered chop loaf slab ring ball stick chip link bone skin spread powder zest peel ripe ripened
   fired pressed brewed blended sprinkled covered prepared preserved fermented seeded skewered butterflied deboned julienne browned burnt smash
   diver line caught heritage rustic country farmhouse steakhouse pub bistro extra virgin sharp chunky fine dijonnaise mignonette cajun creole
   bananaleaf bananaleaves curryleaves limeleaves lotusleaf bayleaf halfshell riceflour
@@ -43,7 +43,7 @@ export const FILLER_WORDS = `
 
 /** Names that the English word list lacks, so that they are not mistaken for a misread food. */
 export const OTHER_WORDS = `
-  america arizona aztec birmingham brooklyn buckingham cameron cancun carolina catalina chatham cheltenham chicago dakota durango durham graham
+  america arizona aztec birmingham brooklyn buckingham cameron cancun carolina catalina chatham cheltenham chicago dakota durango durham faroe graham
   gotham hampshire honeynut hampton hamilton italia italy laredo louisiana manhattan maria montana montreal nottingham oaxaca portland roman
   romagna saigon siberian sonoma texan texas tuscany vermont virginia
 `;

@@ -46,7 +46,7 @@ export const VEGETABLES: IngredientTable = {
   shallot: { name: 'shallot', role: 'seasoning', grams: 15, fdcId: 170499, per100g: [72, 2.5, 16.8, 0.1], aliases: 'chalota, échalote, scalogno, schalotten, sjalot' },
   garlic: { name: 'garlic', role: 'seasoning', grams: 5, fdcId: 169230, per100g: [149, 6.36, 33.1, 0.5], aliases: 'ajo, ail, aglio, knoblauch, alho, knoflook, lahsun, lasooni, 蒜, 大蒜, 蒜蓉, にんにく, ニンニク, ガーリック' },
   ginger: { name: 'ginger', role: 'seasoning', grams: 5, fdcId: 169231, per100g: [80, 1.82, 17.8, 0.75], aliases: 'galangal, jengibre, gingembre, zenzero, ingwer, gengibre, gember, adrak, 姜, 薑, 生姜' },
-  tomato: { name: 'tomato', role: 'vegetable', grams: 60, fdcId: 170457, per100g: [18, 0.88, 3.89, 0.2], aliases: 'tomatoes, cherry tomatoes, beefsteak tomato, beefsteak tomatoes, beef tomato, tomate, jitomate, pomodori, pomodorini, datterini, tomaten, tomaat, tamatar, 番茄, 西红柿, 蕃茄, トマト' },
+  tomato: { name: 'tomato', role: 'vegetable', grams: 60, fdcId: 170457, per100g: [18, 0.88, 3.89, 0.2], aliases: 'grape tomato, tomatoes, cherry tomatoes, beefsteak tomato, beefsteak tomatoes, beef tomato, tomate, jitomate, pomodori, pomodorini, datterini, tomaten, tomaat, tamatar, 番茄, 西红柿, 蕃茄, トマト' },
   cannedTomato: { name: 'canned tomatoes', role: 'vegetable', grams: 120, fdcId: 170051, per100g: [16, 0.79, 3.47, 0.25], aliases: 'crushed tomatoes, san marzano, passata' },
   sunDriedTomato: { name: 'sun-dried tomatoes', role: 'topping', grams: 18, fdcId: 169384, per100g: [213, 5.06, 23.3, 14.1], aliases: 'sun dried tomato, tomates séchées, pomodori secchi, getrocknete tomaten' },
   tomatoPaste: { name: 'tomato paste', role: 'seasoning', grams: 15, fdcId: 170459, per100g: [82, 4.32, 18.9, 0.47], aliases: 'tomato purée, tomatenmark' },

@@ -152,7 +152,7 @@ export const JAPANESE_DISHES: DishEntry[] = [
   { name: 'Edamame', aliases: 'steamed edamame, 枝豆, 毛豆', course: 'starter', parts: { edamame: 110 } },
   { name: 'Spicy yellowtail roll', course: 'main', parts: { sushiRice: 130, yellowtailRaw: 55, spicyMayo: 14, scallion: 5, nori: 3 }, pieces: 8 },
   { name: 'Spicy scallop roll', aliases: 'scallop roll', course: 'main', parts: { sushiRice: 130, scallop: 55, spicyMayo: 18, roe: 5, nori: 3 }, pieces: 8 },
-  { name: 'Salmon roll', aliases: 'salmon maki, sake maki, salmon avocado roll, salmon cucumber roll', course: 'main', parts: { sushiRice: 120, salmonRaw: 45, avocado: 22, nori: 3 }, pieces: 6 },
+  { name: 'Salmon roll', aliases: 'sake roll, salmon maki, sake maki, salmon avocado roll, salmon cucumber roll', course: 'main', parts: { sushiRice: 120, salmonRaw: 45, avocado: 22, nori: 3 }, pieces: 6 },
   { name: 'Tuna avocado roll', aliases: 'tuna cucumber roll', course: 'main', parts: { sushiRice: 120, tunaRaw: 45, avocado: 25, nori: 3 }, pieces: 6 },
   { name: 'Salmon lover', aliases: 'tuna lover, salmon lovers platter', course: 'main', parts: { sushiRice: 210, salmonRaw: 170, avocado: 20, nori: 3 }, swap: 'salmonRaw' },
   { name: 'Oshizushi', aliases: 'pressed sushi, aburi sushi, oshi sushi, 押し寿司', course: 'main', parts: { sushiRice: 160, salmonRaw: 70, mayonnaise: 14 }, swap: 'salmonRaw', pieces: 6 },

@@ -1,5 +1,5 @@
-import { isForeign, present, type Field, type ItemReading, type Mention } from '../text/mentions';
-import { HAS_CJK } from '../text/tokenize';
+import { isForeign, present, type Field, type ItemReading, type Mention } from './mentions';
+import { HAS_CJK } from './tokenize';
 
 const ASIAN_CUES =
   /^(?:soy|wok|stir|ginger|lemongrass|sesame|hoisin|teriyaki|thai|chinese|szechuan|sichuan|hunan|korean|japanese|gochujang|sambal|tofu|miso)/;
