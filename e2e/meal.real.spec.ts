@@ -27,7 +27,7 @@ test('the real model refuses a menu for free, then names a pizza, warns of its c
   await expect(diner.text(/looks like a menu/i)).toBeVisible();
 
   await page.reload();
-  await expect(diner.text('2 free left')).toBeVisible();
+  await expect(diner.text('3 free left')).toBeVisible();
   await diner.photoMeal(await drawPizza());
   await expect(page.getByRole('heading', { name: /pizza/i })).toBeVisible();
   await expect(diner.text('Contains dairy')).toBeVisible();
@@ -35,4 +35,5 @@ test('the real model refuses a menu for free, then names a pizza, warns of its c
   await diner.tap('Log');
   await diner.tap('Log anyway');
   await expect(diner.goal('kcal')).toContainText(/[1-9][\d,]{2,} of 2,000/);
+  await expect(diner.text('2 free left')).toBeVisible();
 });

@@ -5,6 +5,7 @@ export * from './entitlement';
 export * from './fitScore';
 export * from './goals';
 export * from './limits';
+export * from './mealAccuracy';
 export * from './quotaPeriod';
 export * from './ranges';
 export * from './ranking';
