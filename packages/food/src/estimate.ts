@@ -1,11 +1,11 @@
 import type { PlatePart, Ranges, UnrankedDish } from '@menu-calories/core';
 import { PORTION_FACTORS, RANGE_SPREAD } from './calibration.generated';
-import { draftDish } from './draft';
-import { possibleEvidence, recipeEvidence, toTags } from './exclusions/evidence';
+import { draftDish, type Draft } from './draft';
+import { possibleEvidence, recipeEvidence, toTags, type Tags } from './exclusions/evidence';
 import { findTags } from './exclusions/findTags';
 import { nutrientsOf } from './foods';
 import type { MenuItemText } from './menuItem';
-import { MAX_NOTES, plateNotes, writeNotes } from './notes';
+import { plateNotes, writeNotes } from './notes';
 import { entryItems, kcalOf, totalKcal, type PlateItem } from './plate/plate';
 import { applyPortions } from './plate/portions';
 import { around, toRanges } from './ranges';
@@ -20,9 +20,9 @@ const MAX_PRINTED_KCAL = 20_000;
 
 /** One line for each ingredient, richest first, in whole grams. */
 function toPlate(items: readonly PlateItem[]): PlatePart[] {
-  const merged = new Map<string, PlateItem>();
+  const merged = new Map<string, Pick<PlateItem, 'food' | 'grams'>>();
   for (const item of items)
-    merged.set(item.food.id, { ...item, grams: item.grams + (merged.get(item.food.id)?.grams ?? 0) });
+    merged.set(item.food.id, { food: item.food, grams: item.grams + (merged.get(item.food.id)?.grams ?? 0) });
   return [...merged.values()]
     .sort((a, b) => kcalOf(b) - kcalOf(a))
     .map(({ food, grams }) => ({ ingredientId: food.id, name: food.name, grams: Math.max(1, Math.round(grams)) }));
@@ -30,7 +30,7 @@ function toPlate(items: readonly PlateItem[]): PlatePart[] {
 
 export function figures(items: readonly PlateItem[], spread: number): Ranges & { plate: PlatePart[] } {
   const plate = toPlate(items);
-  return { ...toRanges(nutrientsOf(plate), spread), plate };
+  return Object.assign(toRanges(nutrientsOf(plate), spread), { plate });
 }
 
 /** Resizes the plate to the printed calories. Usual sides go first, as a printed figure often leaves them out. */
@@ -49,34 +49,30 @@ function printedRange({ min, max }: { min: number; max: number }): Pick<Ranges, 
   return { kcalMin: Math.round(Math.min(min, max)) - reach, kcalMax: Math.round(Math.max(min, max)) + reach };
 }
 
+type Figures = Omit<DishEstimate, 'name' | 'course' | keyof Tags>;
+
+function printedFigures(items: readonly PlateItem[], printed: { min: number; max: number }): Figures {
+  const fitted = fitToPrinted(items, (printed.min + printed.max) / 2);
+  const uncertainty = ['The menu prints the calories; protein, carbs and fat are our estimate', plateNotes(fitted)[0]];
+  return { ...figures(fitted, PRINTED_MACRO_SPREAD), ...printedRange(printed), confidence: 'high', uncertainty };
+}
+
+function estimatedFigures(items: readonly PlateItem[], { confidence, identity, reading, styles }: Draft): Figures {
+  const uncertainty = writeNotes(items, identity, reading, styles);
+  return Object.assign(figures(items, RANGE_SPREAD[confidence]), { confidence, uncertainty });
+}
+
 export function estimateDish(item: MenuItemText): DishEstimate {
   const draft = draftDish(item);
   const { name, section, description, printedKcal } = item;
-  const common = {
-    name,
-    ...(section !== undefined && { section }),
-    ...(description !== undefined && { description }),
-    course: draft.identity.course,
-    ...findTags(draft),
-  };
   const items = applyPortions(draft.items, draft.traits, PORTION_FACTORS);
-  if (printedKcal && [printedKcal.min, printedKcal.max].every((kcal) => kcal >= 0 && kcal <= MAX_PRINTED_KCAL)) {
-    const fitted = fitToPrinted(items, (printedKcal.min + printedKcal.max) / 2);
-    const notes = ['The menu prints the calories; protein, carbs and fat are our estimate', ...plateNotes(fitted)];
-    return {
-      ...common,
-      ...figures(fitted, PRINTED_MACRO_SPREAD),
-      ...printedRange(printedKcal),
-      confidence: 'high',
-      uncertainty: notes.slice(0, MAX_NOTES - 1),
-    };
-  }
-  return {
-    ...common,
-    ...figures(items, RANGE_SPREAD[draft.confidence]),
-    confidence: draft.confidence,
-    uncertainty: writeNotes(items, draft.identity, draft.reading, draft.styles),
-  };
+  const isPrinted =
+    printedKcal && [printedKcal.min, printedKcal.max].every((kcal) => kcal >= 0 && kcal <= MAX_PRINTED_KCAL);
+  const text: Pick<DishEstimate, 'name' | 'section' | 'description'> = { name };
+  if (section !== undefined) text.section = section;
+  if (description !== undefined) text.description = description;
+  const amounts = isPrinted ? printedFigures(items, printedKcal) : estimatedFigures(items, draft);
+  return Object.assign(text, { course: draft.identity.course }, amounts, findTags(draft));
 }
 
 /** A dish of the tables as it is written there, for when it is recognised by sight and not from a menu. */

@@ -55,8 +55,9 @@ function resolve(id: string, ingredient: Ingredient): Food {
 }
 
 export function findIngredient(id: string): Food | undefined {
-  if (!resolved.has(id) && Object.hasOwn(INGREDIENTS, id)) resolved.set(id, resolve(id, INGREDIENTS[id]));
-  return resolved.get(id);
+  const known = resolved.get(id);
+  if (known || !Object.hasOwn(INGREDIENTS, id)) return known;
+  return resolved.set(id, resolve(id, INGREDIENTS[id])).get(id);
 }
 
 /** For ids in our own tables, where a missing one is a bug. */

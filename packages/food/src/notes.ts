@@ -6,7 +6,7 @@ import { isUnknown, present, type ItemReading } from './text/mentions';
 import { FAMILIES } from './words/families';
 import { STYLES, type StyleId } from './words/styles';
 
-export const MAX_NOTES = 3;
+const MAX_NOTES = 3;
 /** Cooks differ more over sauce and fat than over anything else. */
 const SAUCE_SPREAD = 0.45;
 const WORTH_A_NOTE_KCAL = 60;

@@ -1,4 +1,4 @@
-import { NUTRIENTS, type Ranges } from '@menu-calories/core';
+import type { Ranges } from '@menu-calories/core';
 import type { Nutrients } from './foods';
 
 /** Macros vary a little more than calories do. */
@@ -27,13 +27,9 @@ function gramsAround(value: number, spread: number): [number, number] {
 }
 
 export function toRanges(best: Nutrients, spread: number): Ranges {
-  const bounds = NUTRIENTS.flatMap((nutrient) => {
-    const [min, max] =
-      nutrient === 'kcal' ? around(best.kcal, spread) : gramsAround(best[nutrient], spread * MACRO_SPREAD);
-    return [
-      [`${nutrient}Min`, min],
-      [`${nutrient}Max`, max],
-    ];
-  });
-  return Object.fromEntries(bounds) as Ranges;
+  const [kcalMin, kcalMax] = around(best.kcal, spread);
+  const [proteinMin, proteinMax] = gramsAround(best.protein, spread * MACRO_SPREAD);
+  const [carbMin, carbMax] = gramsAround(best.carb, spread * MACRO_SPREAD);
+  const [fatMin, fatMax] = gramsAround(best.fat, spread * MACRO_SPREAD);
+  return { kcalMin, kcalMax, proteinMin, proteinMax, carbMin, carbMax, fatMin, fatMax };
 }

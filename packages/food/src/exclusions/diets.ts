@@ -39,8 +39,8 @@ function coversDish(mention: Mention): boolean {
 
 const claimedIn = (fields: readonly Field[]) =>
   fields
-    .flatMap((field) => field.mentions)
-    .flatMap((mention) => (mention.term.diet && coversDish(mention) ? mention.term.diet.rulesOut : []));
+    .flatMap((field) => field.mentions.filter((mention) => mention.term.diet && coversDish(mention)))
+    .flatMap(({ term }) => term.diet!.rulesOut);
 
 export function readDiets(
   { name, otherName, description, section, notes }: ItemReading,

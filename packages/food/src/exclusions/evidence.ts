@@ -14,7 +14,7 @@ export interface Evidence {
 export type Tags = Pick<UnrankedDish, 'tags' | 'possibleTags' | 'tagReasons'>;
 
 export function possibleEvidence(mayContain: MayContain = {}): Evidence[] {
-  return EXCLUSION_KEYS.flatMap((key) => (mayContain[key] ? { key, sure: false, reason: mayContain[key] } : []));
+  return EXCLUSION_KEYS.filter((key) => mayContain[key]).map((key) => ({ key, sure: false, reason: mayContain[key]! }));
 }
 
 /** What follows from a food that the menu does not name. */

@@ -17,6 +17,7 @@ const BRACKETED_CODES = /[([]((?:[A-Za-z]{1,3}\s?[,/|]?\s?){1,6}|\d{1,2}(?:\s?,\
 
 /** Codes that are still in brackets in the text: "Korma (N)", "Salad (v, gf)". */
 function marksIn(text = ''): MenuMark[] {
+  if (!/[([]/.test(text)) return [];
   return [...text.slice(0, MAX_TEXT_LENGTH).matchAll(/[([][^()[\]]{1,24}[)\]]/g)]
     .flatMap(([bracket]) => [...bracket.matchAll(BRACKETED_CODES)])
     .flatMap(([, codes]) => codes.split(/[\s,/|]+/))

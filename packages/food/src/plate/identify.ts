@@ -134,6 +134,7 @@ function findDish(reading: ItemReading): Found {
 function isMisfiled({ description, section }: ItemReading): boolean {
   const course = headingCourse(section);
   if (course !== 'drink' && course !== 'extra') return false;
+  if (section.mentions.some(({ term }) => term.family === 'shake')) return false;
   const roles = description.matches.flatMap((match) => foodOf(match)?.role ?? []);
   const starch = roles.includes('base') || roles.includes('side');
   // Under extras, a list of foods may be a list of extras.

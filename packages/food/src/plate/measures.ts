@@ -31,8 +31,8 @@ function readQuantities(field: Field): Quantity[] {
   for (let i = 0; i < mentions.length; i++) {
     const { words, absent } = mentions[i];
     const fraction =
-      Object.hasOwn(FRACTION_WORDS, words) &&
-      (mentions[i + 1]?.term.unit === 'pound' || mentions[i + 1]?.words === 'dozen');
+      (mentions[i + 1]?.term.unit === 'pound' || mentions[i + 1]?.words === 'dozen') &&
+      Object.hasOwn(FRACTION_WORDS, words);
     let amount = isNumber(mentions[i])
       ? Number(words.replace(',', '.'))
       : fraction

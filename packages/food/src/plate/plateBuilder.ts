@@ -107,6 +107,8 @@ export class PlateBuilder implements Composition {
     if (isCentrepiece(food) && this.swapIn(food, mention)) return;
     // Tea, wine or beer named in a dish only flavours it.
     if (food.role === 'liquid' && this.identity.course !== 'drink' && food.grams > 100) return;
+    // Likewise the rice or egg white named in a drink.
+    if (this.identity.course === 'drink' && ['base', 'side', 'protein'].includes(food.role) && food.grams >= 50) return;
     const shares =
       isCentrepiece(food) &&
       this.items.some((item) => isCentrepiece(item.food) || (item.food.role === 'protein' && item.grams > 120));

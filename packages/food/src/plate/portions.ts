@@ -45,7 +45,7 @@ export function bulkOf(items: readonly PlateItem[], course: Course): number {
   return Math.log(Math.max(LEAST_BULK, kcal / TYPICAL_KCAL[course]));
 }
 
-const once = (names: readonly string[]): Traits => [...new Set(names)].map((name) => [name, 1]);
+const fully = (names: readonly string[]): Traits => names.map((name) => [name, 1]);
 
 /** What is known of a dish that bears on how big it is. `sizes` are its size words and kinds of measure. */
 export function dishTraits(
@@ -71,7 +71,7 @@ export function dishTraits(
   const omitted = description.mentions
     .filter(({ absent }) => absent === 'negated')
     .map((mention) => `without ${keyOf(description, mention)}`);
-  const shared = once([
+  const names = new Set([
     `course ${course}`,
     `kind ${kind}`,
     `${kind} as ${course}`,
@@ -90,12 +90,12 @@ export function dishTraits(
   return {
     kind,
     calibrated: !(course === 'main' && SERVED_BY_INDEPENDENTS.has(entry)),
-    shared: [...shared, ['bulk', bulk], [`bulk ${kind}`, bulk]],
+    shared: [...fully([...names]), ['bulk', bulk], [`bulk ${kind}`, bulk]],
   };
 }
 
 export function itemTraits({ food, origin, measured }: PlateItem, { kind }: DishTraits): Traits {
-  return once(
+  return fully(
     measured
       ? [`measured ${food.role}`]
       : [`${origin} ${food.role}`, `${origin} in ${kind}`, ...(origin === 'usualSide' ? [] : [`food ${food.id}`])],

@@ -1,7 +1,7 @@
 import { getFood } from '../foods';
 import type { MenuItemText } from '../menuItem';
 import { isEnglish } from './english';
-import { NO_MEANING, namesFood, parseText, wordsOf, type ParsedText, type Phrase } from './phrases';
+import { MAX_TEXT_LENGTH, NO_MEANING, namesFood, parseText, wordsOf, type ParsedText, type Phrase } from './phrases';
 import { markSubstitutes, type Clearance } from './substitutes';
 import { tokenize } from './tokenize';
 
@@ -222,13 +222,27 @@ export function readField(kind: FieldKind, text = ''): Field {
   return field;
 }
 
+const SHARED_LIMIT = 200;
+const shared = new Map<string, Field>();
+
+/** Every dish under a heading has the same heading and notes, so they are read once. */
+function readShared(kind: 'section' | 'note', text = ''): Field {
+  if (text.length > MAX_TEXT_LENGTH) return readField(kind, text);
+  const key = `${kind} ${text}`;
+  if (!shared.has(key)) {
+    if (shared.size >= SHARED_LIMIT) shared.clear();
+    shared.set(key, readField(kind, text));
+  }
+  return shared.get(key)!;
+}
+
 export function readItem(item: MenuItemText): ItemReading {
   return {
     name: readField('name', item.name),
     otherName: readField('name', item.otherName),
     description: readField('description', item.description),
-    section: readField('section', item.section),
-    notes: (item.notes ?? []).slice(0, MAX_NOTES).map((note) => readField('note', note)),
+    section: readShared('section', item.section),
+    notes: (item.notes ?? []).slice(0, MAX_NOTES).map((note) => readShared('note', note)),
   };
 }
 

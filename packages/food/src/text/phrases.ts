@@ -78,9 +78,9 @@ export function parseText(text: string, isName = false): ParsedText {
   for (const match of matches.filter(({ term }) => isReadable(term)).sort((a, b) => rank(b) - rank(a))) {
     if (!owners.slice(match.start, match.end).some(Boolean)) owners.fill(match, match.start, match.end);
   }
-  const phrases = owners.flatMap((owner, at) =>
-    owner ? (owner.start === at ? owner : []) : { start: at, end: at + 1, term: NO_MEANING },
-  );
+  const phrases: Phrase[] = [];
+  for (let at = 0; at < tokens.length; at = phrases.at(-1)!.end)
+    phrases.push(owners[at] ?? { start: at, end: at + 1, term: NO_MEANING });
   return { tokens, matches, phrases };
 }
 
@@ -92,6 +92,7 @@ export function wordsOf({ tokens }: ParsedText, { start, end }: Phrase): string 
 }
 
 export function keyOf({ tokens }: ParsedText, { start, end }: Pick<Phrase, 'start' | 'end'>): string {
+  if (end === start + 1) return tokens[start].stem;
   return tokens
     .slice(start, end)
     .map((token) => token.stem)

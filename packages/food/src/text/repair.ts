@@ -159,14 +159,19 @@ const cache = new Map<string, Token[]>();
 /** Reads unknown words through OCR slips, misspellings, lost spaces and compounds. Known words are never changed. */
 export function repairTokens(tokens: readonly Token[]): Token[] {
   const { stems, terms } = lexicon();
-  return tokens.flatMap((token) => {
-    if (token.kind !== 'word' || token.text.length < 4 || stems.has(token.stem) || terms.has(token.stem)) return token;
+  const repaired: Token[] = [];
+  for (const token of tokens) {
+    if (token.kind !== 'word' || token.text.length < 4 || stems.has(token.stem) || terms.has(token.stem)) {
+      repaired.push(token);
+      continue;
+    }
     if (!cache.has(token.text)) {
       if (cache.size >= CACHE_LIMIT) cache.clear();
       const chunks =
         token.text.length > LONGEST_WORD ? splitGlued(token.text).map((piece) => wordToken(piece.text)) : repair(token);
       cache.set(token.text, chunks);
     }
-    return cache.get(token.text)!;
-  });
+    repaired.push(...cache.get(token.text)!);
+  }
+  return repaired;
 }

@@ -27,7 +27,7 @@ export const SEAFOOD_HOUSE_DISHES: DishEntry[] = [
   { name: 'Grilled calamari', aliases: 'grilled squid, calamari alla griglia, chipirones, sepia a la plancha, lulas grelhadas', course: 'starter', parts: { squid: 190, oliveOil: 20, lemon: 15, arugula: 25 }, swap: 'squid' },
   { name: 'Grilled octopus', aliases: 'octopus, charred octopus, pulpo, polpo, poulpe, pulpo a la brasa', course: 'starter', parts: { octopus: 140, oliveOil: 22, potato: 90, lemon: 12 }, swap: 'octopus' },
   { name: 'Crab cakes', aliases: 'Maryland crab cake, jumbo lump crab cake', course: 'starter', parts: { crab: 140, mayonnaise: 28, breadcrumbs: 24, egg: 15, oil: 14, remoulade: 30 }, swap: 'crab', pieces: 2, mayContain: { dairy: 'often cooked with butter' } },
-  { name: 'Shrimp cocktail', aliases: 'jumbo shrimp cocktail, peel and eat shrimp', course: 'starter', parts: { shrimp: 130, cocktailSauce: 55, lemon: 15 }, swap: 'shrimp', pieces: 6 },
+  { name: 'Shrimp cocktail', aliases: 'seafood cocktail, lobster cocktail, jumbo shrimp cocktail, peel and eat shrimp', course: 'starter', parts: { shrimp: 130, cocktailSauce: 55, lemon: 15 }, swap: 'shrimp', pieces: 6 },
   { name: 'Oysters', aliases: 'oysters on the half shell, raw oysters, huîtres, ostras, ostriche, Austern, oesters, ostiones', course: 'starter', parts: { oyster: 95, vinegar: 12, shallot: 6, lemon: 15 }, pieces: 6 },
   { name: 'Oysters Rockefeller', aliases: 'chargrilled oysters, baked oysters, grilled oysters', course: 'starter', parts: { oyster: 95, spinach: 40, butter: 26, parmesan: 16, breadcrumbs: 16 }, pieces: 6, mayContain: { pork: 'often made with bacon' } },
   { name: 'Clams casino', course: 'starter', parts: { clam: 70, bacon: 22, breadcrumbs: 25, butter: 20, bellPepper: 20 }, pieces: 6 },
