@@ -53,14 +53,25 @@ interface ViewfinderProps {
   onFailure?: () => void;
 }
 
+const FIRST_FRAME_MS = 5000;
+
+/** A browser calls its camera ready before the first frame has arrived, so a quick tap waits for that frame. */
+async function shoot(camera: CameraView, deadline: number): Promise<{ uri: string } | undefined> {
+  try {
+    return await camera.takePictureAsync({ quality: 0.95, shutterSound: false });
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY' || Date.now() > deadline) return undefined;
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return shoot(camera, deadline);
+  }
+}
+
 export function Viewfinder({ ref, style, torch, onReady, onFailure }: ViewfinderProps): ReactElement {
   const camera = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const photo = await camera.current
-        ?.takePictureAsync({ quality: 0.95, shutterSound: false })
-        .catch(() => undefined);
+      const photo = camera.current && (await shoot(camera.current, Date.now() + FIRST_FRAME_MS));
       if (!photo)
         throw new PictureError('The camera did not take the photo. Try again, or choose one from your library.');
       return photo.uri;

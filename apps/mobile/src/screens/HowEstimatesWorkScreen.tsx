@@ -1,4 +1,4 @@
-import { CONFIDENCE_LABELS, ESTIMATE_ACCURACY as ACCURACY, STATEMENTS } from '@menu-calories/core';
+import { CONFIDENCE_LABELS, ESTIMATE_ACCURACY as ACCURACY, MEAL_ACCURACY, STATEMENTS } from '@menu-calories/core';
 import type { ReactElement } from 'react';
 import { AppText, Card, Headline, IconLine, Screen, Section, Stack, StatRow, type IconName } from '../components';
 import { formatAmount } from '../utils/format';
@@ -6,7 +6,11 @@ import { formatAmount } from '../utils/format';
 const MEASURED =
   `We compared our estimates with the published figures for ${formatAmount(ACCURACY.dishCount)} dishes at ${ACCURACY.restaurantCount} chain restaurants. ` +
   `Half were within ${ACCURACY.kcalErrorPercent}% on calories, and ${ACCURACY.rangeCoveragePercent} in 100 published figures fell inside our range. ` +
-  'These figures don’t cover independent restaurants or meal photos, which may be further off.';
+  'Independent restaurants were not measured, and may be further off.';
+
+const MEASURED_ON_PHOTOS =
+  `Meal photos are rougher: on ${MEAL_ACCURACY.weighedPlateCount} weighed plates, calories were typically ${MEAL_ACCURACY.kcalErrorPercent}% off. ` +
+  `The right food was among our first three guesses for ${MEAL_ACCURACY.namedPercent}% of test photos.`;
 
 const METHOD: readonly [IconName, string][] = [
   ['scan', 'Our AI reads the text of your menu. A dish is suggested only if its name is on the page.'],
@@ -49,6 +53,7 @@ export function HowEstimatesWorkScreen(): ReactElement {
           ]}
         />
         <AppText variant="small">{MEASURED}</AppText>
+        <AppText variant="small">{MEASURED_ON_PHOTOS}</AppText>
       </Card>
       <Section title="The method">
         <Card>

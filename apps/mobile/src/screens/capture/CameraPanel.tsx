@@ -10,6 +10,12 @@ const HINTS: Record<AnalysisKind, string> = {
   photo: 'Show the whole plate, from a little above.',
 };
 
+const NO_CAMERA_TITLES = {
+  undecided: 'May we use the camera?',
+  denied: 'Camera access is off',
+  granted: 'The camera didn’t start',
+};
+
 interface Props {
   kind: AnalysisKind;
   busy: boolean;
@@ -18,7 +24,7 @@ interface Props {
 }
 
 /** The viewfinder and its controls, or the photo library where there is no camera to use. */
-export function CameraPanel({ kind, busy, onPhoto, onLibrary }: Props): ReactElement {
+export function CameraPanel({ kind, busy, onPhoto, onLibrary }: Props): ReactElement | null {
   const styles = useStyles();
   const { status, request } = useCameraAccess();
   const viewfinder = useRef<ComponentRef<typeof Viewfinder>>(null);
@@ -29,17 +35,19 @@ export function CameraPanel({ kind, busy, onPhoto, onLibrary }: Props): ReactEle
     if (status === 'undecided') void request();
   }, [status, request]);
 
+  if (status === 'checking') return null;
+  // Asking and refused share one layout, so that the library button never moves under a finger.
   const denied = status === 'denied';
-  if (denied || camera === 'failed') {
+  if (status !== 'granted' || camera === 'failed') {
     return (
       <Card>
         <EmptyState
           icon="camera"
-          title={denied ? 'Camera access is off' : 'The camera didn’t start'}
+          title={NO_CAMERA_TITLES[status]}
           text={
-            denied
-              ? 'Choose a picture from your library, or allow the camera in your settings.'
-              : 'Choose a picture from your library instead.'
+            status === 'granted'
+              ? 'Choose a picture from your library instead.'
+              : 'Allow the camera to take a photo, or choose one from your library.'
           }
         >
           <Button icon="library" label="Choose from library" busy={busy} onPress={onLibrary} />
@@ -54,15 +62,13 @@ export function CameraPanel({ kind, busy, onPhoto, onLibrary }: Props): ReactEle
   return (
     <Stack fill gap="md">
       <View style={styles.frame}>
-        {status === 'granted' && (
-          <Viewfinder
-            ref={viewfinder}
-            style={StyleSheet.absoluteFill}
-            torch={torch}
-            onReady={() => setCamera('ready')}
-            onFailure={() => setCamera('failed')}
-          />
-        )}
+        <Viewfinder
+          ref={viewfinder}
+          style={StyleSheet.absoluteFill}
+          torch={torch}
+          onReady={() => setCamera('ready')}
+          onFailure={() => setCamera('failed')}
+        />
         <View style={styles.guide} />
       </View>
       <AppText variant="small" centered>
