@@ -33,7 +33,11 @@ if (!isCheckoutInstall()) {
   await rm(DIST, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { cli: 'apps/api/src/cli/main.ts', worker: 'apps/api/src/services/workers/workerMain.ts' },
+    entryPoints: {
+      cli: 'apps/api/src/cli/main.ts',
+      worker: 'apps/api/src/services/workers/workerMain.ts',
+      interpreter: 'apps/api/src/services/interpreter/main.ts',
+    },
     outdir: DIST,
     outExtension: { '.js': '.mjs' },
     bundle: true,

@@ -1,6 +1,7 @@
 import type { AnalysisKind } from '@menu-calories/core';
 import type { Findings } from './findings';
 import { ImageError } from './images/decodeImage';
+import { startInterpreter, type Interpreter } from './interpreter';
 import type { MealReader } from './meal';
 import type { TextReader } from './ocr';
 import { Refusal } from './refusal';
@@ -28,6 +29,7 @@ export class Analyzer {
   readonly models: LoadedModels = {};
   readonly #options: AnalyzerOptions;
   readonly #pools: Partial<Record<AnalysisKind, WorkerPool>> = {};
+  #interpreter?: Interpreter;
   #textReader?: Promise<TextReader>;
   #mealReader?: MealReader;
 
@@ -38,7 +40,7 @@ export class Analyzer {
   /** Fetches and loads what one kind of picture needs. The two kinds are apart, down to their modules. */
   async load(kind: AnalysisKind): Promise<void> {
     if (kind === 'menu') {
-      await Promise.all([this.#startTextReader(), import('./menu/readMenu')]);
+      await Promise.all([this.#startTextReader(), this.#startInterpreter().runOnEach('ready', undefined)]);
     } else {
       this.#mealReader = await (await import('./meal')).startMealReader(this.#poolFor('photo'), this.#options);
       this.models.photo = this.#mealReader.model;
@@ -55,13 +57,17 @@ export class Analyzer {
   }
 
   async close(): Promise<void> {
-    await Promise.all(Object.values(this.#pools).map((pool) => pool.close()));
+    await Promise.all([...Object.values(this.#pools), this.#interpreter].map((pool) => pool?.close()));
   }
 
   /** Meals have workers of their own, so that preparing their model holds up no menu; and fewer, as each loads a copy. */
   #poolFor(kind: AnalysisKind): WorkerPool {
     const { threads } = this.#options;
     return (this.#pools[kind] ??= startWorkerPool({ threads: kind === 'menu' ? threads : Math.ceil(threads / 2) }));
+  }
+
+  #startInterpreter(): Interpreter {
+    return (this.#interpreter ??= startInterpreter(this.#options.threads));
   }
 
   #startTextReader(): Promise<TextReader> {
@@ -73,10 +79,13 @@ export class Analyzer {
   }
 
   async #readMenu(images: Buffer[], signal?: AbortSignal): Promise<Analysis> {
-    const { readMenu } = await import('./menu/readMenu');
-    const reading = await readMenu(await this.#startTextReader(), images, signal);
-    if (reading.status === 'failed') throw new Refusal('no_menu_found', { cause: reading.cause });
-    return { findings: { dishes: reading.dishes }, timings: reading.timings };
+    const reader = await this.#startTextReader();
+    const started = performance.now();
+    const pages = await Promise.all(images.map((image) => reader.read(image, signal)));
+    const ocrMs = performance.now() - started;
+    const outcome = await this.#startInterpreter().run('interpretPages', pages, { signal });
+    if (outcome.status === 'failed') throw new Refusal('no_menu_found', { cause: outcome.cause });
+    return { findings: { dishes: outcome.dishes }, timings: { ocrMs, dishesMs: performance.now() - started - ocrMs } };
   }
 
   async #readMeal(image: Buffer, signal?: AbortSignal): Promise<Analysis> {
