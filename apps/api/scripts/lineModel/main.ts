@@ -16,7 +16,7 @@ import { trainLineModel } from './train';
 const CACHE = path.resolve(import.meta.dirname, '../../../../.cache');
 const MODEL_FILE = path.resolve(import.meta.dirname, '../../src/services/menu/roles/lineModel.generated.json');
 
-const seeds = Array.from({ length: Number(process.argv[2] ?? 1500) }, (_, seed) => seed);
+const seeds = Array.from({ length: Number(process.argv[2] ?? 1200) }, (_, seed) => seed);
 const fileOf = (seed: number, ending: string): string => path.join(CACHE, 'practice', `${seed}.${ending}`);
 const lacking = (ending: string): number[] => seeds.filter((seed) => !existsSync(fileOf(seed, ending)));
 const load = <T>(seed: number, ending: string): T => JSON.parse(readFileSync(fileOf(seed, ending), 'utf8')) as T;

@@ -39,7 +39,7 @@ const SMALLEST_LEGIBLE_PX = 8;
 /** The likeliest reason that a picture gave no dishes. */
 export function findCause(page: PageText): FailureCause {
   const lines = page.lines.filter((line) => line.width > 3 * line.height);
-  const misread = share(lines, (line) => line.confidence < 0.85);
+  const misread = share(lines, (line) => line.confidence < 0.9);
   if (lines.length >= 3 && misread < 0.4) return 'no_dishes';
   if (page.brightness < DARK) return 'dark';
   if (lines.length >= 3 && median(lines.map((line) => line.height)) < SMALLEST_LEGIBLE_PX) return 'text_too_small';

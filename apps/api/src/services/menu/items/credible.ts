@@ -1,6 +1,8 @@
+import { foldText } from '@menu-calories/core';
 import { assessFoodText, isEnglish } from '@menu-calories/food';
 import type { FoundItem } from '../parsePage';
 import { share } from '../statistics';
+import { DESCRIBES } from '../text/vocabulary';
 
 const MOSTLY = 0.6;
 const LONGEST_UNPRICED_NAME = 70;
@@ -33,6 +35,7 @@ export function findImpostors<T extends FoundItem>(items: readonly T[]): T[] {
     if (isScrap(item)) return false;
     if (item.priced || printedKcal) return true;
     if (name.length > LONGEST_UNPRICED_NAME || name.endsWith('!')) return false;
+    if (mostlyPriced && (DESCRIBES.test(foldText(name)) || /,.*,/.test(name))) return false;
     if (mostlyPriced && mostlyInSections && !section && !description) return false;
     const neighbours = items.filter((other) => other !== item && other.text.section === section);
     return (

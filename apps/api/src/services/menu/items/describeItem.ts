@@ -3,7 +3,7 @@ import { assessFoodText, type MenuItemText } from '@menu-calories/food';
 import type { Figure, Fragment } from '../layout/fragment';
 import { ENERGY_TITLE, readCalories, type KcalRange } from '../text/calories';
 import { findBracketedCodes, type Legend } from '../text/marks';
-import { ADD_ON } from '../text/vocabulary';
+import { ADD_ON, CONDIMENTS } from '../text/vocabulary';
 import { joinLines, type Entry } from './entries';
 import type { ItemName } from './name';
 
@@ -40,9 +40,13 @@ function findCalories({ title, body }: Entry): KcalRange | undefined {
 
 /** The proteins over a row of prices in a grid. */
 function findChoices(title: readonly Fragment[]): string[] {
-  const titles = figuresOf(title).flatMap((figure) => figure.title ?? []);
-  const isChoice = titles.length > 1 && titles.some((word) => assessFoodText(word).namesIngredient);
-  return isChoice ? [`Choice of ${[...new Set(titles)].join(' or ')}`] : [];
+  const titles = title.flatMap((line) => line.gridTitles ?? []);
+  const isChoice = titles.some((word) => assessFoodText(word).namesIngredient);
+  return isChoice ? [`Choice of ${titles.join(' or ')}`] : [];
+}
+
+function isExtra(name: string): boolean {
+  return CONDIMENTS.test(name) || (ADD_ON.test(name) && !/^extra (?:crispy|large|hot|spicy|cheesy)|^sub /.test(name));
 }
 
 /** Puts together all that the page says of one item. */
@@ -66,9 +70,6 @@ export function describeItem(item: Entry, read: ItemName, heading: Entry | undef
       .filter((code) => /\w/.test(code) || legend.has(code))
       .map((code) => ({ code, meaning: legend.get(code) })),
     printedKcal: findCalories(item),
-    course:
-      ADD_ON.test(foldText(read.name)) && !/^extra (?:crispy|large|hot|spicy|cheesy)/i.test(read.name)
-        ? 'extra'
-        : undefined,
+    course: isExtra(foldText(read.name)) ? 'extra' : undefined,
   };
 }

@@ -1,4 +1,5 @@
-import type { Fragment } from '../layout/fragment';
+import { isEnglish } from '@menu-calories/food';
+import { priceCountOf, type Fragment } from '../layout/fragment';
 import { HAN_OR_KANA, type Letter } from '../layout/run';
 import type { PageRoles } from '../roles/classify';
 import { lookOf } from '../roles/look';
@@ -22,7 +23,9 @@ const HAN_NAME = new RegExp(
   'gu',
 );
 /** A bracket with a list in it holds ingredients. */
-const INGREDIENT_LIST = / ?\((?=[^()]*,[^()]*,)/;
+const INGREDIENT_LIST = / ?\((?=[^()]*,[^()]*(?:,|$))/;
+const DASH_THEN_PROSE = /(?<=\p{Lu}.*)(?: - ?|- )(?=\p{Ll}\S* \S)/u;
+const LEADER = /\.{3}/;
 const CUT_OFF = /^ ?(?:\.{2,3}|…)$/;
 
 /** A bilingual line is one dish. Its name is the Latin-script part, unless that is too short to be a name. */
@@ -39,20 +42,24 @@ function separateScripts(text: string): Pick<ItemName, 'name' | 'otherName'> {
   return han.length > 1 ? { name: latin, otherName: han } : { name: latin };
 }
 
-function closeBrackets(name: string): string {
+/** Drops specks read as punctuation, and closes a bracket that the end of the line took with it. */
+function tidy(text: string): string {
+  const name = text.replace(/ [.,'·](?=\p{L})(?!n\b)/giu, ' ').replace(/^["']+(?=[^"']*$)/, '');
   return name.lastIndexOf('(') > name.lastIndexOf(')') ? `${name})` : name;
 }
 
 /** A word in much smaller capitals before a name is a badge: "NEW", "SPICY". */
 function badgeLength({ text, letters, height }: Fragment): number {
   const length = /^\p{Lu}{3,8} (?=\p{Lu}{3}.{3})/u.exec(text)?.[0].length ?? 0;
+  if (isEnglish(text.slice(0, length).trim().toLowerCase()) && !/^(?:NEW|HOT|SPICY) /.test(text)) return 0;
   const shrink = length && lookOf(letters.slice(length), height).pitch - lookOf(letters.slice(0, length), height).pitch;
   return shrink > Math.log(1.4) ? length : 0;
 }
 
-/** Where a name stops short of the end of its line: at a list of ingredients, a price, or where the line model says. */
-function findEnd(line: Fragment, roles: PageRoles): number | undefined {
-  const ends = [INGREDIENT_LIST.exec(line.text)?.index, ANY_PRICE.exec(line.text)?.index, roles.nameEndOf(line)];
+/** Where a name stops short of the end of its line. The line model has a say only on the name's last line. */
+function findEnd(line: Fragment, isLast: boolean, roles: PageRoles): number | undefined {
+  const ends = [INGREDIENT_LIST, DASH_THEN_PROSE, ANY_PRICE, LEADER].map((pattern) => pattern.exec(line.text)?.index);
+  if (isLast) ends.push(roles.nameEndOf(line));
   return minBy(
     ends.filter((end) => end !== undefined && /\p{L}/u.test(line.text.slice(0, end))),
     Number,
@@ -64,13 +71,13 @@ export function readName(lines: readonly Fragment[], roles: PageRoles, legend: L
   const parts: string[] = [];
   const read: Omit<ItemName, 'name'> = { letters: [], rest: [], codes: [] };
   for (const [index, line] of lines.entries()) {
-    const end = findEnd(line, roles);
+    const end = findEnd(line, index === lines.length - 1, roles);
     const trimmed = trim(line.text.slice(0, end), legend);
     const text = end === undefined ? line.text : line.text.slice(0, trimmed.end || end);
     const wraps = end === undefined && index < lines.length - 1;
     parts.push(
       text.slice(index === 0 && text.includes(' ') ? badgeLength(line) : 0) +
-        (wraps ? (/^(?:,|-| ?[&+/])(?=\s*$|\s)/.exec(line.tail)?.[0] ?? '') : ''),
+        (wraps ? (/^(?:,|-| ?[&+/]| \d$)(?=\s*$|\s)/.exec(line.tail)?.[0] ?? '') : ''),
     );
     read.letters.push(...line.letters.slice(0, text.length));
     read.rest.push(...line.sizes);
@@ -78,12 +85,14 @@ export function readName(lines: readonly Fragment[], roles: PageRoles, legend: L
     read.codes.push(...trimmed.codes);
     read.rest.push(
       ...trimmed.sizes,
-      line.text.slice(end).replace(/^[\s:|·/,-]+/, '') + line.tail,
+      line.text.slice(end).replace(/^[\s:|·/,.-]+/, '') + line.tail,
       ...lines.slice(index + 1).map((later) => later.raw),
     );
-    return { ...read, ...separateScripts(closeBrackets(joinLines(parts))) };
+    return { ...read, ...separateScripts(tidy(joinLines(parts))) };
   }
   const last = lines[lines.length - 1];
-  const isCutOff = CUT_OFF.test(last.tail) && !last.figuresBeside.length;
-  return { ...read, ...separateScripts(closeBrackets(joinLines(parts)) + (isCutOff ? '…' : '')) };
+  const leadsToPrice = (line?: Fragment): boolean =>
+    line !== undefined && line.tail.includes('...') && priceCountOf(line) > 0;
+  const isCutOff = CUT_OFF.test(last.tail) && ![last, last.above, last.below].some(leadsToPrice);
+  return { ...read, ...separateScripts(tidy(joinLines(parts)) + (isCutOff ? '…' : '')) };
 }

@@ -8,6 +8,7 @@ import type { Entry, PageEntries } from './entries';
 export function sectionFinder({ entries, entryOf }: PageEntries): (item: Entry) => Entry | undefined {
   const headings = new Rows(entries.filter((entry) => entry.kind === 'heading').map((entry) => entry.title[0]));
   const isInItem = (fragment: Fragment): boolean => entryOf.get(fragment)?.kind === 'item';
+  const itemLines = new Rows([...entryOf.keys()].filter(isInItem));
   const sidewaysGap = (a: Fragment, b: Fragment): number =>
     Math.max(a.outerLeft - b.outerRight, b.outerLeft - a.outerRight);
 
@@ -17,6 +18,8 @@ export function sectionFinder({ entries, entryOf }: PageEntries): (item: Entry) 
     const spanning = headings.between(top, lower.y - lower.height).filter((heading) => {
       const row = [...walk(heading.before, 'before'), ...walk(heading.after, 'after')];
       const isBetween = (other: Fragment): boolean => (other.left - heading.left) * (lower.left - other.left) > 0;
+      const isFar = sidewaysGap(heading, lower) > 4 * heading.height;
+      if (isFar && lower.above && itemLines.around(heading.y, 1.2 * heading.height).length) return false;
       const isOwnColumn = lower.above && entryOf.get(lower.above)?.kind === 'heading';
       return (
         !isOwnColumn &&

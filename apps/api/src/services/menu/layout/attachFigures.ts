@@ -1,10 +1,11 @@
-import { minBy } from '../statistics';
-import { NUMBER_AT_START } from '../text/figures';
+import { minBy, share } from '../statistics';
+import { ANY_PRICE, NUMBER_AT_START } from '../text/figures';
 import { gapBetween, priceCountOf, type Figure, type Fragment } from './fragment';
 import { Rows } from './rows';
-import { leftOf, rightOf, sliceRun, textOf } from './run';
+import { leftOf, sliceRun } from './run';
 
 const ITEM_NUMBER = /^[A-Z#]? ?(\d{1,3}) ?[a-zA-Z]?([.)])?$/;
+const LONE_DIGIT = /^ ?\d[ .]*$/;
 const SAME_ROW = 0.8;
 
 interface Numbered {
@@ -56,18 +57,9 @@ function findFragmentBefore(figure: Figure, rows: Rows<Fragment>): Fragment | un
   return inBetween.length >= 2 ? undefined : owner;
 }
 
-function findFragmentOver(figure: Figure, rows: Rows<Fragment>, reach: number): Fragment | undefined {
+export function findFragmentOver(figure: Figure, rows: Rows<Fragment>, reach: number): Fragment | undefined {
   const over = rows.between(figure.y - reach * figure.height, figure.y - figure.height / 2);
   return over.findLast((fragment) => fragment.left < figure.right && fragment.right > figure.left);
-}
-
-/** Notes the word that stands right over a figure, in the nearest row of words above it. */
-function noteTitle(figure: Figure, owner: Fragment, rows: Rows<Fragment>): void {
-  const over = findFragmentOver(figure, rows, 60);
-  if (!over || priceCountOf(over) || over.left < owner.left + 2 * owner.height) return;
-  const words = [...over.text.matchAll(/\S+/g)].map((word) => sliceRun(over, word.index, word.index + word[0].length));
-  const word = minBy(words, (run) => Math.abs(leftOf(run) + rightOf(run) - figure.left - figure.right))!;
-  Object.assign(figure, { title: textOf(word.letters), titleRow: over });
 }
 
 function takeLeadingNumber(fragment: Fragment): void {
@@ -80,6 +72,16 @@ function takeLeadingNumber(fragment: Fragment): void {
     left: leftOf(words),
     numbered: true,
   });
+}
+
+/** Among prices such as "$9.50", a lone digit is a count or a misread icon. */
+function discountLoneDigits(fragments: readonly Fragment[], figures: readonly Figure[]): void {
+  const numbers = [...figures.map(({ text }) => text), ...fragments.map(({ tail }) => tail)].filter((text) =>
+    /\d/.test(text),
+  );
+  if (share(numbers, (text) => ANY_PRICE.test(text)) <= 0.5) return;
+  for (const figure of figures) if (LONE_DIGIT.test(figure.text)) figure.priceCount = 0;
+  for (const fragment of fragments) if (LONE_DIGIT.test(fragment.tail)) fragment.inlinePrices = 0;
 }
 
 /** Gives each item number, price and mark that stands alone to the words that it belongs to. */
@@ -101,6 +103,8 @@ export function attachFigures(fragments: readonly Fragment[], figures: readonly 
     numberOf.has(piece) && countsAlong(numberOf.get(piece)!, numbers);
 
   for (const fragment of fragments) if (!fragment.numbered && counts(fragment)) takeLeadingNumber(fragment);
+
+  discountLoneDigits(fragments, figures);
 
   for (const figure of figures.toSorted((a, b) => a.left - b.left)) {
     const before = findFragmentBefore(figure, rows);
@@ -130,5 +134,4 @@ export function attachFigures(fragments: readonly Fragment[], figures: readonly 
       if (over && gapBetween(over, figure) < 5) over.figuresBelow.push(figure);
     }
   }
-  for (const fragment of fragments) for (const figure of fragment.figuresBeside) noteTitle(figure, fragment, rows);
 }

@@ -40,6 +40,8 @@ export interface Fragment extends Run {
   /** Figures further along the row, and on a row of their own below it. */
   figuresBeside: Figure[];
   figuresBelow: Figure[];
+  /** The words over the columns of the price grid that this row is part of. */
+  gridTitles?: string[];
   above?: Fragment;
   below?: Fragment;
   /** The nearest fragments on the same row. */

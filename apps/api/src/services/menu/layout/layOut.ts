@@ -1,10 +1,12 @@
 import type { PageText } from '../../ocr/types';
 import { readLegendLine, readLegendList, type Legend } from '../text/marks';
-import { dropSpecks } from '../text/specks';
+import { dropSpecks, restoreDollars } from '../text/specks';
 import { settleSpelling } from '../text/spelling';
 import { attachFigures } from './attachFigures';
 import { separateColumns } from './columns';
 import { isFragment, toFragmentOrFigure, type Figure, type Fragment } from './fragment';
+import { titleGrids } from './grids';
+import { levelPrices } from './levelPrices';
 import { linkNeighbours } from './neighbours';
 import { Rows } from './rows';
 import { textOf, type Run } from './run';
@@ -17,7 +19,7 @@ export interface PageRuns {
 }
 
 export function readRuns(page: PageText): PageRuns {
-  const runs = settleSpelling(separateColumns(dropSpecks(straighten(page))));
+  const runs = settleSpelling(separateColumns(levelPrices(restoreDollars(dropSpecks(straighten(page))))));
   const texts = runs.map((run) => textOf(run.letters));
   const listed = readLegendList(texts);
   const entries = texts.map((text) => (listed.has(text) ? [listed.get(text)!] : readLegendLine(text)));
@@ -34,6 +36,7 @@ export function layOut(runs: readonly Run[], legend: Legend): Rows<Fragment> {
     rows.all,
     pieces.filter((piece): piece is Figure => !isFragment(piece)),
   );
+  titleGrids(rows);
   linkNeighbours(rows);
   return rows;
 }

@@ -6,6 +6,8 @@ const MIN_CONFIDENCE = 0.45;
 /** Radians from the page's direction past which a line is a sticker or belongs to something else on the table. */
 const MAX_STRAY_ANGLE = 0.35;
 const PLAIN_FORMS: Record<string, string> = {
+  '[': '(',
+  ']': ')',
   '∈': '€',
   '、': ',',
   '。': '.',
@@ -22,8 +24,7 @@ const PLAIN_FORMS: Record<string, string> = {
 };
 
 function plainForm(char: string): string {
-  if (char <= '~') return char;
-  const compatible = char.normalize('NFKC');
+  const compatible = char <= '~' ? char : char.normalize('NFKC');
   return PLAIN_FORMS[char] ?? (compatible.length === 1 ? compatible : char);
 }
 

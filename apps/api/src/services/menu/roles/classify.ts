@@ -37,7 +37,9 @@ export function classify(rows: Rows<Fragment>): PageRoles {
         probability: predict(NAME_END, features)[1],
       }));
       const likeliest = minBy(ends, (end) => -end.probability);
-      return likeliest && likeliest.probability > 0.45 ? likeliest.index : undefined;
+      const isMarked = likeliest && /^ ?[-:|(]/.test(fragment.text.slice(likeliest.index));
+      // With no dash, colon or bracket, only the type shows where a name ends, and glare can fake that.
+      return likeliest && likeliest.probability > (isMarked ? 0.5 : 0.8) ? likeliest.index : undefined;
     },
   };
 }

@@ -8,7 +8,7 @@ const MAX_KCAL = 6000;
 
 const FIGURE = String.raw`(?<![\d$£€]|\d[.,])(?:\d[,. ]\d{3}|\d[\dOo]{0,4})(?![.,]?\d)`;
 const FIGURES = String.raw`${FIGURE}(?: ?(?:[-/~]|to) ?${FIGURE}){0,3}`;
-const KCAL_WORD = String.raw`(?:k ?ca[l1I]s?|ca[l1I](?:s|ories|orias|orías)?|kalorien|大卡|千卡|キロカロリー)(?!\p{L})\.?`;
+const KCAL_WORD = String.raw`(?:k ?ca[l1i]s?|ca[l1i](?:s|ories|orias|orías)?|kalorien|大卡|千卡|キロカロリー)(?!\p{L})\.?`;
 const KJ_WORD = String.raw`kj(?!\p{L})`;
 
 // "$9 650 Cal" must not read as 9,650, so a space marks thousands only where the figure is a plausible one.

@@ -1,12 +1,12 @@
 /** Prices, sizes and item numbers, as OCR gives them: a zero may come as "o", and "$", "£" or "€" as "S", "f" or "E". */
 
 const UNIT = String.raw`(?:oz|0z|fl\.? ?oz|lbs?|kg|gr?|gms?|grs|ml|cl|l|ltr|cm|inch|pcs?|pieces?|pzas?|pz|stk|stück|uds?|"|'')`;
-const QUANTITY = String.raw`(?:\d[\d.,/]{0,4}|[½¼¾]) ?${UNIT}\.?`;
+const QUANTITY = String.raw`(?:\d[\dOo.,/]{0,4}|[½¼¾]) ?${UNIT}\.?`;
 
 const CURRENCY = String.raw`(?:(?:NT|HK|US|R)?\$|[€£¥₹₩฿]|(?:USD|CAD|AUD|NZD|SGD|HKD|MXN|mxn|COP|EUR|Euro|euros?|GBP|CHF|PLN|AED|SAR|QAR|INR|PKR|LKR|BDT|THB|[Bb]aht|VND|F?CFA|Rs|RS|RM|Rp|Php|TL|Tk|kr|Ksh|元|円)\.?)`;
 const AMOUNT = String.raw`\d[\dOo]{0,4}(?: [\dOo]{3}(?!\d)| ?[.,:'] ?[\dOo]{1,3})?`;
-const DECIMAL = String.raw`[SsEf]?\d[\dO]{0,2} ?[.,] ?(?:[\dOo]{2}[\dECe]?|-)`;
-const MARKET = String.raw`(?:M ?[./]? ?[Pp]\.?|MKT|[Mm]arket(?: [Pp]rice)?|MARKET PRICE|[Pp]lease [Aa]sk|Seasonal Price|時價|时价|時価)`;
+const DECIMAL = String.raw`[SsEf]?\d[\dO]{0,2} ?[.,] ?(?:[\dOoS][\dOo][\dECe]?|-)`;
+const MARKET = String.raw`(?:M ?[./]? ?[Pp]\.?|(?<=· ?)M\p{L}?|MKT|[Mm]arket(?: [Pp]rice)?|MARKET PRICE|[Pp]lease [Aa]sk|Seasonal Price|時價|时价|時価)`;
 const SURE_PRICE = String.raw`(?:(?:(?<!\p{L})|(?!\p{L}))${CURRENCY} ?(?:${AMOUNT}|\.\d\d)|${AMOUNT} ?(?:${CURRENCY}(?![A-Za-z])|/-)|${DECIMAL}(?! ?${UNIT}(?!\p{L})))`;
 const PER_UNIT = String.raw`(?: ?\+| ?/? ?(?:ea|each|pp|per \w+|EA|EACH|lb|kg|pc|份|顆|個|个)\.?)?`;
 
@@ -33,7 +33,7 @@ const ROW_END = [
   String.raw`(?<!\d)${SURE_PRICE}(?:(?<=^.{0,9}),)?`,
   String.raw`(?<=\p{L}.*)(?<!\p{L})M ?\.? ?[Pp]\b`,
   String.raw`[·.] ?\d[\dOo]{1,3}(?= ?·)`,
-  String.raw`(?<=\p{L}.*)\d ?(?:Cal|kcal)\.?(?= [\p{Lu}\d])`,
+  String.raw`(?<=\p{L}.*)\d ?(?:Ca[l1Ii]|kcal)\.?(?= [\p{Lu}\d])`,
   String.raw`(?<=\p{Script=Han}\)? ?)\d{2,4}(?= ?\p{Script=Han}{2})`,
 ].join('|');
 const ROW_START = String.raw`(?:1/[24] )?\p{L}{3}|\p{Script=Han}|[A-Z]?\d{1,3}\. ?\p{Lu}`;

@@ -19,5 +19,23 @@ export function dropSpecks(runs: readonly Run[]): Run[] {
         scrap && !/n/i.test(scrap[0]) && letters.slice(scrap.index).every((letter) => letter.confidence < DOUBTFUL);
       return sliceRun({ ...run, letters }, 0, isSpeck ? scrap.index : letters.length);
     })
-    .filter((run) => run.letters.length);
+    .filter(
+      ({ letters }) =>
+        letters.length > 1 || letters.some((letter) => letter.confidence >= DOUBTFUL || /n/i.test(letter.char)),
+    );
+}
+
+const DOLLAR_PRICE = /(?:\$|(?<=\S )S)\d/;
+
+/** Where prices are in dollars, an "S" that a figure follows in mid-line is a dollar sign. */
+export function restoreDollars(runs: Run[]): Run[] {
+  if (runs.filter((run) => DOLLAR_PRICE.test(textOf(run.letters))).length < 3) return runs;
+  return runs.map((run) => ({
+    ...run,
+    letters: run.letters.map((letter, at, all) => {
+      const isSign =
+        at > 2 && letter.char === 'S' && /\d/.test(all[at + 1]?.char ?? '') && all[at + 1].spaceBefore < 0.01;
+      return isSign ? { ...letter, char: '$' } : letter;
+    }),
+  }));
 }

@@ -49,15 +49,20 @@ function* readings(word: readonly Letter[]): Generator<Letter[]> {
       yield withChar(word, index, rival, 1);
     for (const lookalike of LOOKALIKES[char] ?? '') yield withChar(word, index, lookalike, 1);
   }
-  if (word.length < 5) return;
+
   const steps = word.slice(1).map((letter, at) => letter.x - word[at].x);
   for (const [at, step] of steps.entries()) {
     // A letter that was skipped leaves a longer step; a narrow or doubled one, hardly any.
     const slack = step / median(steps);
-    for (const char of slack > 1.45 ? ALPHABET : slack > 1.1 ? `il${word[at].char}${word[at + 1].char}` : '')
+    for (const char of slack > 1.45 && word.length > 4
+      ? ALPHABET
+      : slack > 1.1
+        ? `il${word[at].char}${word[at + 1].char}`
+        : '')
       yield withChar(word, at + 1, char, 0);
   }
-  if (word[byDoubt[0]].confidence < SURE - 0.15) for (const char of ALPHABET) yield withChar(word, byDoubt[0], char, 1);
+  if (word.length > 4 && word[byDoubt[0]].confidence < SURE - 0.15)
+    for (const char of ALPHABET) yield withChar(word, byDoubt[0], char, 1);
 }
 
 /** Parts a run of letters into known words, at places where a space is plausible. */
@@ -73,13 +78,33 @@ function unglue(word: readonly Letter[], depth = 0): Letter[] | undefined {
   return undefined;
 }
 
+function unglueMark(word: readonly Letter[]): Letter[] | undefined {
+  const at = /(?:VG|GF|DF|V|N)$/.exec(textOf(word))?.index ?? 0;
+  return at >= 4 && isKnown(word.slice(0, at))
+    ? word.toSpliced(at, 0, spaceBetween(word[at - 1], word[at]))
+    : undefined;
+}
+
+/** In handwriting and small capitals, "c", "m", "o" and "s" look the same in either case. */
+function evenCase(word: Letter[]): Letter[] {
+  const rest = textOf(word).slice(1);
+  const capitals = rest.replace(/\P{Lu}/gu, '').length;
+  if (capitals === 0 || capitals === rest.length || !isWord(word)) return word;
+  const upper = capitals > rest.length / 2;
+  return word.map((letter, at) => {
+    const char = upper ? letter.char.toUpperCase() : at ? letter.char.toLowerCase() : letter.char;
+    return char.length === 1 ? { ...letter, char } : letter;
+  });
+}
+
 function settleWord(word: Letter[]): Letter[] {
-  if (word.length < 3 || word.length > LONGEST_WORD || /^\d.*\d|\d\d/.test(textOf(word)) || isWord(word)) return word;
+  if (word.length < 3 || word.length > LONGEST_WORD || /^\d.*\d|\d\d/.test(textOf(word))) return word;
+  if (isWord(word)) return evenCase(word);
   if (word.length > 3)
     for (const reading of readings(word))
       if (reading.length > 3 && (isKnown(reading) || (reading.length === word.length && isWord(reading))))
         return reading;
-  return unglue(word) ?? word;
+  return unglue(word) ?? unglueMark(word) ?? word;
 }
 
 /** Drops a space that parts one known word, or that follows an opening bracket, precedes a comma or lies inside Chinese or Japanese. */

@@ -16,13 +16,16 @@ export const STARTS_WITH_LINK = wordPattern(
 
 export const DESCRIBES = wordPattern(`
   served topped tossed marinated cooked choice comes includes? finished drizzled smothered layered filled covered made accompanied garnished seasoned
-  our your choose pieces blend bed available substitute servid[oa]s? acompanad[oa]s? banad[oa]s? preparad[oa]s? elegir eleccion servie?s? accompagnee?s? garnie?s? choix
+  our your choose pieces blend bed available substitute can_be servid[oa]s? acompanad[oa]s? banad[oa]s? preparad[oa]s? elegir eleccion servie?s? accompagnee?s? garnie?s? choix
   serviert dazu wahlweise servit[oi] geserveerd`);
 
 export const ADD_ON = wordPattern(
   `add add-?ons? adds extra sub substitute upgrade make_(?:it|any) side_of_(?:sauce|dressing|gravy) supplements? suppl agrega\\w* anade\\w* aggiunta adicional \\+ 加`,
   '^[^a-z+加]{0,2}',
 );
+
+/** The title of a list of things to choose from. */
+export const CONDIMENTS = wordPattern('dressings sauces toppings dips aderezos salsas', '^(?:[a-z]+ ){0,2}', '$');
 
 export const SIZE_WORDS = wordPattern(
   `(?:(?:small|medium|large|regular|half|full|single|double|cup|bowl|pint|quart|glass|bottle|each|dozen|sm|med|md|lg|lrg|reg|pt|qt|s|m|l|xl|lunch|dinner|entree|side|size|order|price|chic[oa]|median[oa]|grande|sencill[oa]|doble|media|racion|petite?|moyenne|klein|mittel|gross|piccola|小|中|大)[\\s./|()\\d]*)+`,
@@ -33,7 +36,7 @@ export const SIZE_WORDS = wordPattern(
 export const SMALL_PRINT = wordPattern(`
   www \\.com \\.net \\.co\\.uk https? @\\w+ tel phone fax call email follow facebook instagram wifi online delivery deliver pick_?up take_?(?:out|away) dine_in catering cater reservations?
   open hours daily closed (?:mon|tues|wednes|thurs|fri|satur|sun)days? mon fri \\d_?[ap]m street avenue ave blvd road suite gratuity tax(?:es)? vat gst service_charge prices? subject
-  consuming undercooked foodborne illness allerg\\w+ intoleran\\w+ please thank welcome enjoy restaurant\\w* menu since established est adults_need server staff cards? coupon discount offer
+  consuming undercooked foodborne illness allerg\\w+ intoleran\\w+ please thank welcome enjoy restaurant\\w* menu since established est adults_need (?:executive|head|sous)_chef proprietor manager server staff cards? coupon discount offer
   ratings? reviews? fees? min mins mi km checkout cart orders? ordered search liked popular bestseller customi[sz]able sold_out promo save
   iva precios? domicilio gracias siguenos horario propina prix livraison ouvert emporter rue panier frais preise mwst offnungszeiten ruhetag \\w+strasse uhr speisekarte coperto
   地址 電話 电话 專線 外帶 外带 內用 内用 桌號 桌号 營業 营业 合計 合计 税込`);
