@@ -25,13 +25,15 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   }
 
   // A purchase and a recovered picture both lead here without passing the consent gate.
-  const onOpen = useEffectEvent(async () => {
-    if (!consented && !(await askForConsent())) {
+  const onOpen = useEffectEvent((allowed: boolean) => {
+    if (!allowed) {
       showToast(NO_CONSENT_MESSAGE);
       navigation.goBack();
-    } else if (uris) await take(Promise.resolve(uris));
+    } else if (uris) void take(Promise.resolve(uris));
   });
-  useEffect(() => void onOpen(), []);
+  useEffect(() => {
+    void Promise.resolve(useProfile.getState().aiConsent || askForConsent()).then((allowed) => onOpen(allowed));
+  }, []);
 
   async function send(): Promise<void> {
     setSending(true);

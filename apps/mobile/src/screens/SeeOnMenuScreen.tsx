@@ -82,7 +82,12 @@ export function SeeOnMenuScreen({ route }: ScreenProps<'SeeOnMenu'>): ReactEleme
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { overflow: 'hidden', borderRadius: CORNER.panel, backgroundColor: palette.well },
+  frame: {
+    overflow: 'hidden',
+    borderRadius: CORNER.panel,
+    backgroundColor: palette.well,
+    boxShadow: `0 0 0 1px ${palette.outline}`,
+  },
   // An outline would cover the description under the name.
   highlighter: { flex: 1, borderRadius: SPACE.xs, backgroundColor: palette.accent, opacity: 0.4 },
   // Pink inside dark, so that the mark shows on any paper.

@@ -8,8 +8,8 @@ import {
 } from '@menu-calories/core';
 
 /**
- * The one or more changes that together give the best Fit Score, and the lightest dish on a tie. Taking all of them can
- * overshoot. A dish has at most four, so every combination is tried.
+ * The one or more changes that keep the dish within what is left, with the best Fit Score, and lightest on a tie.
+ * A dish has at most four, so every combination is tried.
  */
 export function bestChanges(dish: Dish, changes: readonly Modification[], day: DayBudget): Modification[] {
   const [, ...combinations] = changes.reduce<Modification[][]>(
@@ -24,5 +24,6 @@ export function bestChanges(dish: Dish, changes: readonly Modification[], day: D
       score: scoreFit({ ...ranges, confidence: dish.confidence }, day).score,
     };
   });
-  return outcomes.sort((a, b) => b.score - a.score || a.kcal - b.kcal)[0]?.set ?? [];
+  const excess = (kcal: number): number => (day.remainingKcal < 0 ? 0 : Math.max(0, kcal - day.remainingKcal));
+  return outcomes.sort((a, b) => excess(a.kcal) - excess(b.kcal) || b.score - a.score || a.kcal - b.kcal)[0]?.set ?? [];
 }

@@ -25,9 +25,11 @@ function aboutTheDay({ picks, drinksOnly }: RankedMenu, { remainingKcal }: DayBu
   if (picks.length === 0) return;
   if (remainingKcal < 0) return { title: 'Over your goal', text: STATEMENTS.overGoal };
   if (remainingKcal === 0) return { title: 'Nothing left today', text: 'Lighter dishes with more protein rank first.' };
-  if (!drinksOnly && picks.every((dish) => (dish.fitScore ?? 0) < GOOD_FIT || dish.kcalMin > remainingKcal)) {
+  if (!drinksOnly && picks.every((dish) => (dish.fitScore ?? 0) < GOOD_FIT)) {
     return { title: 'Nothing here fits well', text: 'These come closest. Try Make It Fit, or change the portion.' };
   }
+  if (picks.every((dish) => dish.kcalMin > remainingKcal))
+    return { title: 'Each pick is more than you have left', text: 'Try Make It Fit, or eat part of one.' };
 }
 
 function aboutChanges({ dishes }: RankedMenu, asScanned: readonly Dish[]): MenuNotice | undefined {

@@ -1,5 +1,5 @@
 import { rankMenu } from '@menu-calories/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { change, dish } from '../testing/server';
 import { bestChanges } from './bestChanges';
 import { frameAround } from './closeUp';
@@ -86,7 +86,7 @@ describe('notices', () => {
   });
 
   test('a good score does not hide that every pick is more than is left', () => {
-    expect(titles([food('A', 500)], day(300))).toEqual(['Nothing here fits well']);
+    expect(titles([food('A', 500)], day(300))).toEqual(['Each pick is more than you have left']);
   });
 
   test('a menu of extras has nothing to rank', () => {
@@ -123,6 +123,7 @@ test('Make It Fit starts from the changes that fit best together, and never from
     bestChanges(food('A', kcal), changes, budget).map(({ kcalDelta }) => kcalDelta);
   expect(deltas(1500)).toEqual([-300, -100, -50]);
   expect(deltas(950)).toEqual([-100, -50]);
+  expect(deltas(950, day(780))).toEqual([-300]);
   expect(deltas(800)).toEqual([-50]);
   expect(deltas(2500)).toEqual([-300, -100, -50]);
   expect(deltas(950, day(-1))).toEqual([-100, -50]);

@@ -14,6 +14,7 @@ import {
   Stack,
 } from '../../components';
 import { useDayBudget, useProfile } from '../../state';
+import { useStackedLayout } from '../../theme';
 import { bestChanges } from '../../utils/bestChanges';
 import { formatDelta, formatRange } from '../../utils/format';
 import { logEstimate } from '../../utils/logWithUndo';
@@ -34,6 +35,13 @@ export function Changes({ analysisId, dish, changes }: Props): ReactElement {
   const [chosen, setChosen] = useState(() => bestChanges(dish, changes, day));
   const ranges = applyModifications(dish, chosen);
 
+  const stacked = useStackedLayout();
+  const heading = (
+    <AppText variant="heading" role="heading">
+      {dish.name}
+    </AppText>
+  );
+
   async function log(): Promise<void> {
     const name = chosen.length > 0 ? `${dish.name} (modified)` : dish.name;
     if (await logEstimate({ source: 'makeItFit', sourceId: analysisId, name, ranges }, dish)) {
@@ -48,15 +56,14 @@ export function Changes({ analysisId, dish, changes }: Props): ReactElement {
         <Row top gap="md">
           <Stack fill gap="xs">
             <AppText variant="eyebrow">With your changes</AppText>
-            <AppText variant="heading" role="heading">
-              {dish.name}
-            </AppText>
+            {!stacked && heading}
           </Stack>
           <ScoreRing
             score={scoreFit({ ...ranges, confidence: dish.confidence }, day).score}
             excluded={findExclusions(dish, exclusions).length > 0}
           />
         </Row>
+        {stacked && heading}
         <DayImpact ranges={ranges} day={day} />
         <Notice
           tone="neutral"
