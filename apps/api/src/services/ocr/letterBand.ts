@@ -70,6 +70,6 @@ export function capHeight({ body, tall }: LetterBand, text: string): number {
   const rising = count(/[\p{Lu}\p{Lo}\p{N}bdfhkl]/gu);
   if (short <= 0.6 * rising) return body;
   // With too few ascenders to show, or where they run into the line above, the small letters give the size.
-  const sparse = rising < 0.3 * short && tall < 1.15 * body;
+  const sparse = rising < 0.1 * short && tall < 1.15 * body;
   return sparse || tall > 1.75 * body ? body / X_HEIGHT : Math.max(body, tall);
 }

@@ -50,6 +50,14 @@ test('measures size, weight and colour from the ink', () => {
   [0xb0, 0x18, 0x18].forEach((value, channel) => assertNear(mean(heading.map(({ ink }) => ink[channel])), value, 25));
 });
 
+test('short words have one height, whatever their letters', async () => {
+  const words = ['Cobb', 'Crispy', 'Eggs', 'Spicy', 'Gyro'];
+  const texts = words.map((text, index) => ({ text, x: 40, y: 30 + 50 * index, size: 24, bold: true }));
+  const page = await reader.read(await renderPage(texts, 500, 300));
+  assert.deepEqual(textsOf(page), words);
+  for (const { height } of page.lines) assertNear(height, 17.5, 1.5);
+});
+
 for (const degrees of [90, 180, 270]) {
   test(`turns a page back from ${degrees}°`, async () => {
     const page = await readEdited((image) => image.rotate(degrees));
