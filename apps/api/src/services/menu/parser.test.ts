@@ -37,6 +37,7 @@ describe('trimming a line', () => {
       '$12',
       '12.50',
       '12,50 €',
+      '6.90E',
       '£9.95',
       '12/16',
       '530/-',
@@ -57,6 +58,11 @@ describe('trimming a line', () => {
       assert.equal(wordsOf(name), name);
   });
 
+  it('takes a lone price for a price, not an item number', () => {
+    for (const price of ['6.90E', '41.00 E', '8.oo', '12,50'])
+      assert.equal(trim(price, new Map()).priceCount, 1, price);
+  });
+
   it('passes on the codes that it takes off', () => {
     assert.deepEqual(trim('Gulasch A,C,G 9,90', new Map()).codes, ['A', 'C', 'G']);
     assert.deepEqual(trim('Dumplings (6) $8', new Map()).codes, []);
@@ -72,6 +78,7 @@ describe('printed calories', () => {
       (kcal) => `$9.50 ${kcal}kcal`,
       (kcal) => `$9 ${kcal} Cal.`,
       (kcal) => `Cal: ${kcal}`,
+      (kcal) => (kcal < 100 ? `${kcal} Cal` : `12 - ${kcal} Cal`),
       (kcal) => `${Math.round(kcal * 4.184)} kJ`,
       (kcal) => `9999 kJ / ${kcal} kcal`,
     ];

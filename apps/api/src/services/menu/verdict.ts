@@ -27,7 +27,7 @@ export function isMenu({ items, lines }: ParsedPage): boolean {
     (known.length === 2 && known.every((item) => item.text.description));
   return (
     evidence > 0 &&
-    (enough || evidence >= 3) &&
+    (enough || known.length + underFoodHeading.length >= 3) &&
     evidence >= (priced.length >= offered.length / 2 ? 0.2 : 0.4) * offered.length
   );
 }

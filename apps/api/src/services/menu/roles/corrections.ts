@@ -54,9 +54,10 @@ const isLeadIn: Correction = (fragment, role, page) => {
   );
 };
 
-const isSmallPrint: Correction = (fragment, role) => {
+const isSmallPrint: Correction = (fragment, role, page) => {
   if (role !== 'name' || isPriced(fragment) || !SMALL_PRINT.test(fragment.folded)) return false;
   const food = assessFoodText(fragment.text);
+  if (food.foodShare > 0.2 && ['nameWrap', 'description'].includes(page.roleOf(fragment.below) ?? '')) return false;
   return !food.namesDish && !(food.namesIngredient && food.foodShare > 0.4) && 'other';
 };
 
@@ -70,8 +71,11 @@ const isPlainHeading: Correction = (fragment, role, page) => {
     !above || gapBetween(above, fragment) > gapBetween(fragment, below) + 0.3 || fragment.height > 1.15 * below.height;
   if (!standsApart || role === 'description') return false;
   const isSectionWord = sectionCourse(text) !== undefined;
-  if (role === 'other')
-    return isSectionWord && (!text.includes(' ') || assessFoodText(text).foodShare > 0.9) && 'heading';
+  if (role === 'other') {
+    // Below other dishes, a line of food words may be a subheading whose allergens hold for what follows.
+    const enough = isName(page.roleOf(above)) || page.roleOf(above) === 'description' ? 0.5 : 0.9;
+    return (assessFoodText(text).foodShare > enough || (isSectionWord && !text.includes(' '))) && 'heading';
+  }
   return isPriced(below) && (below.numbered || (page.pricesNames && isSectionWord)) && 'heading';
 };
 
@@ -117,14 +121,13 @@ const startsMidSentence: Correction = (fragment, role, page) => {
 
 /** A leader ends a name's last line, and a dangling "&" or "with" does not. */
 const followsLineEnd: Correction = (fragment, role, page) => {
-  const { above, below, letters, height } = fragment;
-  if (role === 'other') return page.roleOf(below) === 'nameWrap' && !SMALL_PRINT.test(fragment.folded) && 'name';
-  if (!above || role === 'heading' || !isName(page.roleOf(above))) return false;
+  const { above, height } = fragment;
+  if (!above || role === 'heading' || role === 'other' || !isName(page.roleOf(above))) return false;
   if (role === 'nameWrap') return hasLeader(above) && !carriesOn(fragment, above) && 'name';
-  if (fragment.numbered || likeness(lookOf(letters, height), lookOf(above.letters, above.height)) < 0.5) return false;
+  if (fragment.numbered || Math.abs(Math.log(height / above.height)) > 0.1) return false;
   const dangles = ENDS_IN_LINK.test(above.folded) || /^ ?[&+/-]$/.test(above.tail);
   const isUnfinished =
-    hasLeader(fragment) && !hasLeader(above) && !isPriced(above) && widthOf(above) > 2 * widthOf(fragment);
+    hasLeader(fragment) && !hasLeader(above) && !priceCountOf(above) && widthOf(above) > 2 * widthOf(fragment);
   return (
     ((dangles && !/\p{Ll}/u.test(fragment.text) && !(isPriced(above) && isPriced(fragment))) || isUnfinished) &&
     'nameWrap'

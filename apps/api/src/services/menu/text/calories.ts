@@ -7,7 +7,8 @@ const KJ_PER_KCAL = 4.184;
 const MAX_KCAL = 6000;
 
 const FIGURE = String.raw`(?<![\d$£€]|\d[.,])(?:\d[,. ]\d{3}|\d[\dOo]{0,4})(?![.,]?\d)`;
-const FIGURES = String.raw`${FIGURE}(?: ?(?:[-/~]|to) ?${FIGURE}){0,3}`;
+// In "Burger 12 - 650 Cal" the first figure is a price.
+const FIGURES = String.raw`(?!\d\d? [-/] \d{3})${FIGURE}(?: ?(?:[-/~]|to) ?${FIGURE}){0,3}`;
 const KCAL_WORD = String.raw`(?:k ?ca[l1i]s?|ca[l1i](?:s|ories|orias|orías)?|kalorien|大卡|千卡|キロカロリー)(?!\p{L})\.?`;
 const KJ_WORD = String.raw`kj(?!\p{L})`;
 

@@ -5,7 +5,7 @@ const QUANTITY = String.raw`(?:\d[\dOo.,/]{0,4}|[½¼¾]) ?${UNIT}\.?`;
 
 const CURRENCY = String.raw`(?:(?:NT|HK|US|R)?\$|[€£¥₹₩฿]|(?:USD|CAD|AUD|NZD|SGD|HKD|MXN|mxn|COP|EUR|Euro|euros?|GBP|CHF|PLN|AED|SAR|QAR|INR|PKR|LKR|BDT|THB|[Bb]aht|VND|F?CFA|Rs|RS|RM|Rp|Php|TL|Tk|kr|Ksh|元|円)\.?)`;
 const AMOUNT = String.raw`\d[\dOo]{0,4}(?: [\dOo]{3}(?!\d)| ?[.,:'] ?[\dOo]{1,3})?`;
-const DECIMAL = String.raw`[SsEf]?\d[\dO]{0,2} ?[.,] ?(?:[\dOoS][\dOo][\dECe]?|-)`;
+const DECIMAL = String.raw`[SsEf]?\d[\dO]{0,2} ?[.,] ?(?:[\dOoS][\dOo](?:[\dECe]| E$)?|-)`;
 const MARKET = String.raw`(?:M ?[./]? ?[Pp]\.?|(?<=· ?)M\p{L}?|MKT|[Mm]arket(?: [Pp]rice)?|MARKET PRICE|[Pp]lease [Aa]sk|Seasonal Price|時價|时价|時価)`;
 const SURE_PRICE = String.raw`(?:(?:(?<!\p{L})|(?!\p{L}))${CURRENCY} ?(?:${AMOUNT}|\.\d\d)|${AMOUNT} ?(?:${CURRENCY}(?![A-Za-z])|/-)|${DECIMAL}(?! ?${UNIT}(?!\p{L})))`;
 const PER_UNIT = String.raw`(?: ?\+| ?/? ?(?:ea|each|pp|per \w+|EA|EACH|lb|kg|pc|份|顆|個|个)\.?)?`;
@@ -22,7 +22,7 @@ export const ANY_PRICE = new RegExp(String.raw`${SURE_PRICE}|(?<=\) ?)S\d{2,4}`,
 
 /** "12.", "C15.", "#4", "26A)", "No. 3": an item's number beyond doubt. */
 export const LABEL_AT_START =
-  /^(?:(?:#|N[or]\.?) ?\d{1,3}[.):]?|[A-Z]{0,2} ?\d[\dO]{0,2} ?[a-zA-Z]?(?:[.):,]| -)(?!\d\d?\b(?! ?(?:oz|pc|")))|[A-Z]{1,2}-?\d{1,3}(?= )|\d{1,3}[a-f](?= ))\s*/;
+  /^(?:(?:#|N[or]\.?) ?\d{1,3}[.):]?|[A-Z]{0,2} ?\d[\dO]{0,2} ?[a-zA-Z]?(?:[.):,]| -)(?!(?:\d[\dOo]?|[Oo]{2})[\dECe]?\b(?! ?(?:oz|pc|")))|[A-Z]{1,2}-?\d{1,3}(?= )|\d{1,3}[a-f](?= ))\s*/;
 /** "12 Hawaii": an item's number only if its neighbours count along. */
 export const NUMBER_AT_START = new RegExp(
   String.raw`^(\d{1,3})(?! ?${UNIT}(?!\p{L}))(?: |(?=\p{Lu}|\p{Script=Han}))`,

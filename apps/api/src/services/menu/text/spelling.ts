@@ -134,6 +134,30 @@ function isStraySpace(letters: readonly Letter[], text: string, index: number): 
 const MISSING_SPACE =
   /(?<=[\p{Script=Latin})],)(?=\p{Script=Latin}{2})|(?<=\p{Script=Latin}{2})(?=[&(+])|(?<=[&)+])(?=\p{Script=Latin}{2})|(?<=\bw\.)(?=[\p{L}(])|(?<=\p{Ll}{3})(?=w[./] ?\p{Lu})/gu;
 
+let hanPairs: Set<string> | undefined;
+
+/** How many of the pairs that a Chinese or Japanese character makes with its neighbours occur in food terms. */
+function countHanPairs(letters: readonly Letter[], at: number, char: string): number {
+  hanPairs ??= new Set(
+    [...foodWords()]
+      .filter((word) => HAN_OR_KANA.test(word))
+      .flatMap((word) => [...word].slice(1).map((next, index) => word[index] + next)),
+  );
+  const forms = (letter?: Letter): string[] => (letter ? [letter.char, letter.rival ?? letter.char] : []);
+  const pairs = [
+    forms(letters[at - 1]).map((before) => before + char),
+    forms(letters[at + 1]).map((after) => char + after),
+  ];
+  return pairs.filter((options) => options.some((pair) => hanPairs!.has(pair))).length;
+}
+
+function settleHan(letter: Letter, at: number, letters: readonly Letter[]): Letter {
+  const { char, rival, confidence } = letter;
+  if (!rival || rival.length > 1 || confidence >= SURE || !HAN_OR_KANA.test(char) || !HAN_OR_KANA.test(rival))
+    return letter;
+  return countHanPairs(letters, at, rival) > countHanPairs(letters, at, char) ? { ...letter, char: rival } : letter;
+}
+
 function settleRun(run: Run): Run {
   const read = textOf(run.letters);
   let letters = run.letters.filter((letter, index) => letter.char !== ' ' || !isStraySpace(run.letters, read, index));
@@ -143,7 +167,7 @@ function settleRun(run: Run): Run {
   for (const { index, 0: word } of [...textOf(letters).matchAll(WORD)].reverse()) {
     letters = letters.toSpliced(index, word.length, ...settleWord(letters.slice(index, index + word.length)));
   }
-  return { ...run, letters };
+  return { ...run, letters: letters.map(settleHan) };
 }
 
 /** Settles doubtful letters and spaces with the food lexicon. A word changes only to a reading that its pixels allow. */
