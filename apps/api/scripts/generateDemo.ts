@@ -2,21 +2,17 @@
 import { suggestChanges } from '@menu-calories/food';
 import { writeFile } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { readMenu } from '../src/services/menu/readMenu';
-import { startTextReader } from '../src/services/ocr';
-import { startWorkerPool } from '../src/services/workers';
+import { Analyzer } from '../src/services/analyzer';
 import { DEMO_DISH_NAMES, renderDemoMenu } from './demoMenu';
 
 const output = (extension: string): URL =>
   new URL(`../../mobile/src/data/demo.generated.${extension}`, import.meta.url);
 
-const pool = startWorkerPool({ threads: 2 });
+const analyzer = new Analyzer({ threads: 2, modelDir: process.env.MODEL_DIR });
 try {
   const image = await renderDemoMenu();
-  const reading = await readMenu(await startTextReader(pool, { modelDir: process.env.MODEL_DIR }), [image]);
-  if (reading.status === 'failed') throw new Error(`The demo menu could not be read: ${reading.cause}.`);
-
-  const { dishes } = reading;
+  const { findings } = await analyzer.analyze('menu', [image]);
+  const dishes = 'dishes' in findings ? findings.dishes : [];
   const names = dishes.map(({ name }) => name);
   if (!isDeepStrictEqual(names.toSorted(), DEMO_DISH_NAMES.toSorted())) {
     throw new Error(`The demo menu was misread as: ${names.join(', ')}.`);
@@ -26,5 +22,5 @@ try {
   await writeFile(output('json'), `${JSON.stringify({ dishes, changes }, null, 1)}\n`);
   console.log(`Wrote ${dishes.length} dishes and ${changes.length} changes.`);
 } finally {
-  await pool.close();
+  await analyzer.close();
 }

@@ -31,6 +31,8 @@ export function applyModifications(ranges: Ranges, changes: readonly Modificatio
   return buildRanges((bound, nutrient) => {
     const before = midpoint(ranges, nutrient);
     const after = changes.reduce((sum, change) => sum + change[`${nutrient}Delta`], before);
-    return before > 0 ? (ranges[bound] * after) / before : after;
+    const step = nutrient === 'kcal' ? 5 : 1;
+    const reach = before > 0 ? Math.floor(((before - ranges[`${nutrient}Min`]) * after) / before / step) * step : 0;
+    return bound.endsWith('Min') ? after - reach : after + reach;
   });
 }

@@ -1,4 +1,4 @@
-import { interpretPages } from '../menu/readMenu';
+import { interpretPages } from '../menu/interpretPages';
 import { serveTasks } from '../workers/serveTasks';
 
 const tasks = { ready: (): true => true, interpretPages };

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { layOut, readRuns } from './layout/layOut';
 import { textOf } from './layout/run';
 import { nameGuard } from './nameGuard';
-import { interpretPages } from './readMenu';
+import { interpretPages } from './interpretPages';
 import { pageOf } from './testing/pageText';
 import { readCalories } from './text/calories';
 import { readLegendLine, readLegendList } from './text/marks';

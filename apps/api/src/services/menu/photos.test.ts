@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import sharp from 'sharp';
 import { renderBlankWall, renderMenu, renderPage, SAMPLE_MENU, setColumn } from '../../testing/renderMenu';
-import { namesIn, read, scan } from './testing/scan';
+import { namesIn, scan } from './testing/scan';
 
 const MENU = SAMPLE_MENU.slice(0, 2);
 const upright = await renderMenu(MENU);
@@ -84,10 +84,11 @@ describe('several pages', () => {
 });
 
 describe('other pictures', () => {
-  const causeOf = async (image) => {
-    const reading = await read(await image);
-    return reading.status === 'failed' ? reading.cause : reading.dishes.map((dish) => dish.name);
-  };
+  const causeOf = async (image) =>
+    scan(await image).then(
+      ({ names }) => names,
+      ({ failure }) => failure.errorCode === 'no_menu_found' && failure.cause,
+    );
   const page = (rows) => renderPage(stack(rows), 800, 700, '#ffffff');
 
   it('a wall', async () => assert.equal(await causeOf(renderBlankWall()), 'no_dishes'));

@@ -1,26 +1,20 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
 import { renderMenu, type MenuSection } from '../../../testing/renderMenu';
+import { Analyzer } from '../../analyzer';
 import { packagedOcrFolder } from '../../models/ocrModels';
-import { startTextReader } from '../../ocr';
-import { startWorkerPool } from '../../workers';
-import { readMenu } from '../readMenu';
 
-const pool = startWorkerPool({ threads: 2 });
-const reader = startTextReader(pool, { modelDir: packagedOcrFolder() });
-after(() => pool.close());
-
-export const read = async (...images: Buffer[]) => readMenu(await reader, images);
+const analyzer = new Analyzer({ threads: 2, modelDir: packagedOcrFolder() });
+after(() => analyzer.close());
 
 /** The dishes of some pages, by name. */
 export async function scan(...images: Buffer[]) {
-  const reading = await read(...images);
-  assert.ok(reading.status === 'done', `no menu was found: ${JSON.stringify(reading)}`);
-  const names = reading.dishes.map((dish) => dish.name);
+  const { dishes } = (await analyzer.analyze('menu', images)).findings;
+  const names = dishes.map((dish) => dish.name);
   const dish = (name: string) =>
-    reading.dishes.find((found) => found.name === name) ?? assert.fail(`"${name}" is not among ${names.join(' | ')}`);
+    dishes.find((found) => found.name === name) ?? assert.fail(`"${name}" is not among ${names.join(' | ')}`);
   return {
-    dishes: reading.dishes,
+    dishes,
     names,
     dish,
     flags: (name: string) => [...dish(name).tags, ...dish(name).possibleTags],
