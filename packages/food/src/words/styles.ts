@@ -66,7 +66,7 @@ const styles = {
       a la parrilla, a la brasa, grille, grillee, alla griglia, grigliato, grigliata, gegrillt, gegrillte, gegrilltes, grelhado, grelhada,
       gegrild, gegrilde, 烤, 焼き, 焼, グリル`,
   },
-  roasted: { words: 'roasted, roast, baked, oven baked, oven roasted, rotisserie, asado, al horno, roti au four, rotie, al forno, arrosto, gebacken, assado, no forno, 焗' },
+  roasted: { words: 'roasted, roast, baked, oven baked, oven roasted, rotisserie, asado, asada, al horno, roti au four, rotie, al forno, arrosto, gebacken, assado, no forno, 焗' },
   steamed: { words: 'steamed, poached, boiled, raw, chilled, al vapor, vapeur, al vapore, gedampft, cozido, gestoomd, 蒸, 清蒸, 白灼, 蒸し', portion: 0.92 },
   braised: { words: 'braised, stewed, slow cooked, confit, guisado, estofado, braise, brasato, geschmort, gestoofd, 炖, 焖, 红烧, 卤, 煮' },
   smoked: { words: 'smoked, smoky, smokehouse, ahumado, fume, affumicato, gerauchert, gerookte, defumado, 熏, 燻製' },

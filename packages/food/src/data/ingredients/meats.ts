@@ -10,7 +10,7 @@ export const MEATS: IngredientTable = {
   filetMignon: { name: 'filet mignon', role: 'protein', grams: 170, fdcId: 169543, per100g: [267, 26.5, 0, 17.1], aliases: 'beef tenderloin, fillet steak, beef fillet, fillet of beef, filet de boeuf, tournedos, filetto di manzo, rinderfilet, ossenhaas, lomo de res, solomillo de ternera, 牛柳, 牛ヒレ' },
   stripSteak: { name: 'strip steak', role: 'protein', grams: 250, fdcId: 174714, per100g: [264, 26.2, 0, 17.7], aliases: 'new york strip, ny strip, striploin, new york steak, faux filet, contre filet, bife de chorizo, controfiletto, contrafilé' },
   flankSteak: { name: 'flank steak', role: 'protein', grams: 170, fdcId: 168733, per100g: [192, 27.7, 0, 8.23], aliases: 'flank, bavette, vacío, fraldinha, london broil, hanger steak, onglet' },
-  skirtSteak: { name: 'skirt steak', role: 'protein', grams: 170, fdcId: 171787, per100g: [220, 26.1, 0, 12], aliases: 'arrachera, entraña, asada, ハラミ' },
+  skirtSteak: { name: 'skirt steak', role: 'protein', grams: 170, fdcId: 171787, per100g: [220, 26.1, 0, 12], aliases: 'arrachera, entraña, ハラミ' },
   tBone: { name: 'T-bone steak', role: 'protein', grams: 300, fdcId: 169537, per100g: [294, 24.2, 0, 21.1], aliases: 't bone, porterhouse' },
   primeRib: { name: 'prime rib', role: 'protein', grams: 280, fdcId: 169500, per100g: [351, 22.8, 0, 28.1], aliases: 'rib of beef, standing rib roast' },
   roastBeef: { name: 'roast beef', role: 'protein', grams: 130, fdcId: 170222, per100g: [187, 27.4, 0, 7.72], aliases: 'rosbif, rosbief, rosbife, topside, ローストビーフ' },
