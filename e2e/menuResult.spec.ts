@@ -133,11 +133,11 @@ test('Make It Fit locks only on success, and logs the ticked changes', async ({ 
 
   await diner.tap('Make It Fit');
   await diner.tap('Use it on this dish');
-  await expect(page.getByTestId('modified-dish')).toContainText('576–864 kcal');
+  await expect(page.getByTestId('modified-dish')).toContainText('580–860 kcal');
   await page.getByRole('checkbox', { name: /^Greens/ }).click();
   await expect(page.getByTestId('modified-dish')).toContainText('480–720 kcal');
   await page.getByRole('checkbox', { name: 'Sauce on the side −80 kcal · 0 g protein' }).click();
-  await expect(page.getByTestId('modified-dish')).toContainText('544–816 kcal');
+  await expect(page.getByTestId('modified-dish')).toContainText('545–815 kcal');
   await diner.tap('Log modified dish');
   await expect(diner.button(/^Pork Chop \(modified\) 680 kcal/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { dishSchema, textKey } from '@menu-calories/core';
+import { dishSchema, midpoint, textKey } from '@menu-calories/core';
 import fc from 'fast-check';
 import { layOut, readRuns } from './layout/layOut';
 import { textOf } from './layout/run';
@@ -141,6 +141,20 @@ describe('the name guard', () => {
 });
 
 describe('whole pages', () => {
+  it("gives a tile its own calories when its neighbour's name runs a line longer", () => {
+    const tile = (left, texts) => texts.map((text, row) => ({ text, left, y: 300 + 28 * row }));
+    const page = pageOf([
+      ...tile(40, ['Chicken Shawarma and', 'Rice Bowl', '$12.50 900 Cal']),
+      ...tile(400, ['Falafel Wrap', '$9.50 500 Cal']),
+    ]);
+    const kcalOf = (pattern) =>
+      midpoint(
+        interpretPages([page]).dishes.find((dish) => pattern.test(dish.name)),
+        'kcal',
+      );
+    assert.deepEqual([kcalOf(/Shawarma/), kcalOf(/Falafel/)], [900, 500]);
+  });
+
   it('counts a bilingual item once', () => {
     const { dishes } = interpretPages([
       pageOf(

@@ -1,6 +1,6 @@
 import { foldText } from '@menu-calories/core';
 import { assessFoodText, type MenuItemText } from '@menu-calories/food';
-import type { Figure, Fragment } from '../layout/fragment';
+import { isCutOff, type Figure, type Fragment } from '../layout/fragment';
 import { ENERGY_TITLE, readCalories, type KcalRange } from '../text/calories';
 import { findBracketedCodes, type Legend } from '../text/marks';
 import { ADD_ON, CONDIMENTS } from '../text/vocabulary';
@@ -17,14 +17,14 @@ export function figuresOf(lines: readonly Fragment[]): Figure[] {
 export function readBody(lines: readonly Fragment[], opening: readonly string[] = []): string | undefined {
   const texts = lines.map((line) => {
     if (ADD_ON_CLAUSE.test(line.raw)) return [line.raw, ...line.figuresBeside.map((figure) => figure.text)].join(' ');
-    const punctuation = /^ ?(?:\.{2,3}$|[.,;&/-])/.exec(line.tail)?.[0] ?? '';
+    const punctuation = isCutOff(line) ? '…' : (/^ ?[.,;&/-]/.exec(line.tail)?.[0] ?? '');
     const opener = /^[&+] ?/.exec(line.raw)?.[0] ?? (line.numbered ? /^\d+ /.exec(line.raw)?.[0] : '') ?? '';
     return [
       opener + line.text + (line.inlinePrices && punctuation.includes('.') ? '' : punctuation),
       ...line.sizes,
     ].join(' ');
   });
-  return joinLines([...opening, ...texts]).replace(/ ?\.{2,3}$/, '…') || undefined;
+  return joinLines([...opening, ...texts]).replace(/ ?\.[. ]*\.$/, '…') || undefined;
 }
 
 /** Calories beside the name or under a "Cal" column come first. In a description they count unless they are an add-on's. */

@@ -1,5 +1,5 @@
 import { isEnglish } from '@menu-calories/food';
-import { priceCountOf, type Fragment } from '../layout/fragment';
+import { isCutOff, type Fragment } from '../layout/fragment';
 import { HAN_OR_KANA, type Letter } from '../layout/run';
 import type { PageRoles } from '../roles/classify';
 import { lookOf } from '../roles/look';
@@ -26,7 +26,6 @@ const HAN_NAME = new RegExp(
 const INGREDIENT_LIST = / ?\((?=[^()]*,[^()]*(?:,|$))/;
 const DASH_THEN_PROSE = /(?<=\p{Lu}.*)(?: - ?|- )(?=\p{Ll}\S* \S)/u;
 const LEADER = /\.{3}/;
-const CUT_OFF = /^ ?(?:\.{2,3}|…)$/;
 
 /** A bilingual line is one dish. Its name is the Latin-script part, unless that is too short to be a name. */
 function separateScripts(text: string): Pick<ItemName, 'name' | 'otherName'> {
@@ -90,9 +89,5 @@ export function readName(lines: readonly Fragment[], roles: PageRoles, legend: L
     );
     return { ...read, ...separateScripts(tidy(joinLines(parts))) };
   }
-  const last = lines[lines.length - 1];
-  const leadsToPrice = (line?: Fragment): boolean =>
-    line !== undefined && line.tail.includes('...') && priceCountOf(line) > 0;
-  const isCutOff = CUT_OFF.test(last.tail) && ![last, last.above, last.below].some(leadsToPrice);
-  return { ...read, ...separateScripts(tidy(joinLines(parts)) + (isCutOff ? '…' : '')) };
+  return { ...read, ...separateScripts(tidy(joinLines(parts)) + (isCutOff(lines[lines.length - 1]) ? '…' : '')) };
 }

@@ -62,6 +62,15 @@ export function findFragmentOver(figure: Figure, rows: Rows<Fragment>, reach: nu
   return over.findLast((fragment) => fragment.left < figure.right && fragment.right > figure.left);
 }
 
+/** The price of a tile starts under its name. A column of a grid may too, but more figures follow it down. */
+function isTilePrice(figure: Figure, rows: Rows<Fragment>, figures: Rows<Figure>): boolean {
+  const over = findFragmentOver(figure, rows, 3);
+  const stacked = figures
+    .around(figure.y, 4 * figure.height)
+    .some((other) => other !== figure && other.left < figure.right && other.right > figure.left);
+  return over !== undefined && Math.abs(over.left - figure.left) < figure.height && !stacked;
+}
+
 function takeLeadingNumber(fragment: Fragment): void {
   const words = sliceRun(fragment, NUMBER_AT_START.exec(fragment.text)![0].length);
   const cut = fragment.text.length - words.letters.length;
@@ -105,9 +114,10 @@ export function attachFigures(fragments: readonly Fragment[], figures: readonly 
   for (const fragment of fragments) if (!fragment.numbered && counts(fragment)) takeLeadingNumber(fragment);
 
   discountLoneDigits(fragments, figures);
+  const figureRows = new Rows(figures);
 
   for (const figure of figures.toSorted((a, b) => a.left - b.left)) {
-    const before = findFragmentBefore(figure, rows);
+    const before = isTilePrice(figure, rows, figureRows) ? undefined : findFragmentBefore(figure, rows);
     const after = findFragmentAfter(figure, rows, 3.5);
     const label = ITEM_NUMBER.exec(figure.text);
     if (
@@ -122,7 +132,7 @@ export function attachFigures(fragments: readonly Fragment[], figures: readonly 
     } else if (before) {
       before.figuresBeside.push(figure);
       if (figure.priceCount) before.outerRight = Math.max(before.outerRight, figure.right);
-    } else if (after && figure.priceCount) {
+    } else if (after && figure.priceCount && !findFragmentOver(figure, rows, 3)) {
       after.figuresBeside.push(figure);
     } else {
       const over =

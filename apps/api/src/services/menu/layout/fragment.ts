@@ -93,6 +93,13 @@ export function priceCountOf(fragment: Fragment): number {
   return fragment.figuresBeside.reduce((count, figure) => count + figure.priceCount, fragment.inlinePrices);
 }
 
+/** The row ends in dots, and neither they nor those of the rows around it lead to a price. */
+export function isCutOff(fragment: Fragment): boolean {
+  const leadsToPrice = (row?: Fragment): boolean =>
+    row !== undefined && row.tail.includes('...') && priceCountOf(row) > 0;
+  return /^ ?\.[. ]*\.$/.test(fragment.tail) && ![fragment, fragment.above, fragment.below].some(leadsToPrice);
+}
+
 /** The white between two rows, in heights of the smaller one. */
 export function gapBetween(upper: { y: number; height: number }, lower: { y: number; height: number }): number {
   return (lower.y - upper.y - (upper.height + lower.height) / 2) / Math.min(upper.height, lower.height);

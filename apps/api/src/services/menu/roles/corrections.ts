@@ -41,7 +41,8 @@ const closesBracket: Correction = ({ above, raw }, role, page) =>
   openBrackets(raw) < 0 &&
   (page.roleOf(above) === 'name' ? 'nameWrap' : 'description');
 
-const titlesGrid: Correction = (fragment, _role, page) => page.gridTitles.has(fragment) && 'other';
+const titlesGrid: Correction = (fragment, _role, page) =>
+  page.gridTitles.has(fragment) && fragment.left > (fragment.below?.left ?? -Infinity) + 3 * fragment.height && 'other';
 
 /** "Dressings: ranch, …", or an "Inside:" that every dish repeats. */
 const isLeadIn: Correction = (fragment, role, page) => {
@@ -68,7 +69,9 @@ const isPlainHeading: Correction = (fragment, role, page) => {
   if (isPriced(fragment) || fragment.numbered || text.length > 30) return false;
   if (/[類类]$/.test(text)) return 'heading';
   const standsApart =
-    !above || gapBetween(above, fragment) > gapBetween(fragment, below) + 0.3 || fragment.height > 1.15 * below.height;
+    !above ||
+    gapBetween(above, fragment) > Math.min(2, gapBetween(fragment, below) + 0.3) ||
+    fragment.height > 1.15 * below.height;
   if (!standsApart || role === 'description') return false;
   const isSectionWord = sectionCourse(text) !== undefined;
   if (role === 'other') {
@@ -123,7 +126,8 @@ const startsMidSentence: Correction = (fragment, role, page) => {
 const followsLineEnd: Correction = (fragment, role, page) => {
   const { above, height } = fragment;
   if (!above || role === 'heading' || role === 'other' || !isName(page.roleOf(above))) return false;
-  if (role === 'nameWrap') return hasLeader(above) && !carriesOn(fragment, above) && 'name';
+  if (role === 'nameWrap')
+    return (hasLeader(above) || (above.tail === '.' && hasLeader(fragment))) && !carriesOn(fragment, above) && 'name';
   if (fragment.numbered || Math.abs(Math.log(height / above.height)) > 0.1) return false;
   const dangles = ENDS_IN_LINK.test(above.folded) || /^ ?[&+/-]$/.test(above.tail);
   const isUnfinished =

@@ -1,6 +1,6 @@
 /** Prices, sizes and item numbers, as OCR gives them: a zero may come as "o", and "$", "£" or "€" as "S", "f" or "E". */
 
-const UNIT = String.raw`(?:oz|0z|fl\.? ?oz|lbs?|kg|gr?|gms?|grs|ml|cl|l|ltr|cm|inch|pcs?|pieces?|pzas?|pz|stk|stück|uds?|"|'')`;
+const UNIT = String.raw`(?:oz|0z|fl\.? ?oz|lbs?|kg|gr?|gms?|grs|m[l1I]?|cl|l|[lI]tr|cm|inch|pcs?|pieces?|pzas?|pz|stk|stück|uds?|"|'')`;
 const QUANTITY = String.raw`(?:\d[\dOo.,/]{0,4}|[½¼¾]) ?${UNIT}\.?`;
 
 const CURRENCY = String.raw`(?:(?:NT|HK|US|R)?\$|[€£¥₹₩฿]|(?:USD|CAD|AUD|NZD|SGD|HKD|MXN|mxn|COP|EUR|Euro|euros?|GBP|CHF|PLN|AED|SAR|QAR|INR|PKR|LKR|BDT|THB|[Bb]aht|VND|F?CFA|Rs|RS|RM|Rp|Php|TL|Tk|kr|Ksh|元|円)\.?)`;
